@@ -1,0 +1,3 @@
+import type { calibration as vietnamese } from '../vi/calibration';
+
+export const calibration: typeof vietnamese = {};

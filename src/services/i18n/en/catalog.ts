@@ -1,0 +1,3 @@
+import type { catalog as vietnamese } from '../vi/catalog';
+
+export const catalog: typeof vietnamese = {};

@@ -1,0 +1,3 @@
+import type { documents as vietnamese } from '../vi/documents';
+
+export const documents: typeof vietnamese = {};

@@ -1,0 +1,3 @@
+import type { library as vietnamese } from '../vi/library';
+
+export const library: typeof vietnamese = {};

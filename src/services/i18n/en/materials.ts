@@ -1,0 +1,3 @@
+import type { materials as vietnamese } from '../vi/materials';
+
+export const materials: typeof vietnamese = {};

@@ -1,0 +1,3 @@
+import type { quote as vietnamese } from '../vi/quote';
+
+export const quote: typeof vietnamese = {};

@@ -1,0 +1,3 @@
+import type { settings as vietnamese } from '../vi/settings';
+
+export const settings: typeof vietnamese = {};
