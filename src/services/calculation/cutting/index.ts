@@ -1,0 +1,8 @@
+export { optimizeCuts } from './optimizeCuts';
+export type {
+  CuttingOptions,
+  CuttingPattern,
+  CuttingProblem,
+  CuttingResult,
+  PieceGroup,
+} from './types';
