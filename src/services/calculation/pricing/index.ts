@@ -1,0 +1,15 @@
+export { calculatePrice, calculateVat, multiplyAmount, sumAmounts } from './amounts';
+export { getBilledAreaM2, getLineAreaM2, getOverridePrice } from './billedArea';
+export { estimateDoorPrice } from './priceDoor';
+export { priceDoors } from './priceDoors';
+export { calculateBarCost } from './profilePrice';
+export { calculateProfit, calculateProfitAfterPurchase } from './profit';
+export { calculateProjectTotals, type ProjectTerms, type ProjectTotals } from './totals';
+export type {
+  CostComponents,
+  DoorPricing,
+  MissingPrice,
+  PriceableDoor,
+  PricedDoors,
+  PricedLine,
+} from './types';
