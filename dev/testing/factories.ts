@@ -234,6 +234,7 @@ export function buildSnapshot(overrides: Partial<CatalogSnapshot> = {}): Catalog
     modelName: 'Fixed frame',
     systemName: 'Test system',
     accessorySetName: null,
+    accessorySetItems: [],
     formulaDigest: 'test-digest',
     keptFormulaDigest: null,
     profiles: [{ id, code, name, material, stockLengthMm, kgPerM, priceMode, price }],

@@ -1,1 +1,25 @@
-export const formula = {};
+export const formula = {
+  atPosition: '{{message}} (ký tự thứ {{position}})',
+  inSource: 'Trong {{name}}: {{message}}',
+  errors: {
+    empty: 'Chưa nhập công thức',
+    tooLong: 'Công thức dài tối đa {{maxLength}} ký tự',
+    tooDeep: 'Công thức lồng tối đa {{maxDepth}} cấp',
+    unexpectedCharacter: 'Không dùng được ký tự “{{text}}”',
+    commaSeparator: 'Dùng dấu ; để ngăn các giá trị, không dùng dấu phẩy',
+    ambiguousNumber: 'Số “{{text}}” dễ hiểu nhầm. Hãy viết không có dấu ngăn hàng nghìn',
+    invalidNumber: '“{{text}}” không phải là số',
+    unexpectedEnd: 'Công thức còn thiếu giá trị ở cuối',
+    unexpectedToken: '“{{text}}” đặt sai chỗ',
+    trailingInput: 'Thừa “{{text}}” hoặc thiếu phép tính',
+    unclosedParenthesis: 'Thiếu dấu đóng ngoặc',
+    unknownFunction: 'Không có hàm “{{text}}”',
+    argumentCount: 'Hàm “{{text}}” có sai số giá trị. Ngăn các giá trị bằng dấu ;',
+    unknownName: 'Không có tên “{{text}}”',
+    duplicateName: 'Tên “{{text}}” bị khai báo hai lần',
+    missingConstant: 'Số trừ “{{text}}” chưa có giá trị',
+    cycle: '“{{text}}” phụ thuộc vào chính nó',
+    divisionByZero: 'Chia cho 0',
+    tooLarge: 'Kết quả quá lớn',
+  },
+};

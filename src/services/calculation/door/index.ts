@@ -1,0 +1,31 @@
+export { calculateDoor } from './calculateDoor';
+export {
+  findCatalogChanges,
+  getProfileLabel,
+  mergeCatalogChanges,
+  type CatalogChange,
+} from './catalogChanges';
+export { findModelRecords } from './catalogValues';
+export { getSizeRanges, type SizeRange } from './doorErrors';
+export { getModelElevation, getTypicalSize } from './elevation';
+export { evaluateModel, type ModelOutcome } from './evaluateModel';
+export { evaluateLength, type FormulaOutcome, type RuleOutcome } from './evaluateRule';
+export { findStaleDoors, type StaleDoor } from './findStaleDoors';
+export {
+  BUILT_IN_NAMES,
+  createModelScope,
+  findDuplicateNames,
+  findParameterValue,
+  type ModelAtSize,
+  type ModelFormulas,
+} from './modelScope';
+export { repriceDoor } from './repriceDoor';
+export { findSizeChanges, type SizeChange } from './sizeChanges';
+export type {
+  CalculatedDoor,
+  CalculationContext,
+  DoorCalculation,
+  DoorError,
+  ModelRecords,
+} from './types';
+export { findUsedNames, getMissingConstants, getUsedConstants } from './usedConstants';
