@@ -1,0 +1,93 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { KeyboardScrollView } from './KeyboardScrollView';
+import { Overlay } from './Overlay';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { spacing } from './theme';
+import { useConfirmDiscard } from './useUnsavedChangesGuard';
+
+interface SheetProps {
+  /** Defaults to true, for sheets that are mounted only while open. */
+  visible?: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Asks before closing. */
+  isDirty?: boolean;
+  /** Stays above the scrolling content. */
+  toolbar?: ReactNode;
+  /** Stays under the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet. Its children cannot read the route's or a form's React context. */
+export function Sheet({
+  visible = true,
+  onClose,
+  title,
+  subtitle,
+  isDirty = false,
+  toolbar,
+  footer,
+  children,
+}: SheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
+  if (!visible) return null;
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Overlay label={title} placement="bottom" onRequestClose={() => void requestClose()}>
+      <Row style={styles.header}>
+        <Column gap="none" fill>
+          <Text role="heading" variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        <IconButton
+          icon={X}
+          color="textMuted"
+          label={t('common.close')}
+          onPress={() => void requestClose()}
+        />
+      </Row>
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      <KeyboardScrollView style={styles.scroll} contentStyle={styles.content}>
+        {children}
+      </KeyboardScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingLeft: 20,
+    paddingRight: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+});
