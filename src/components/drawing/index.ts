@@ -1,0 +1,3 @@
+export { AngleIcon } from './AngleIcon';
+export { BarDiagram } from './BarDiagram';
+export { DoorElevation } from './DoorElevation';

@@ -1,0 +1,52 @@
+import { roundHalfUp, toFraction } from '../../../utils';
+import type { ProfileSnapshot } from '../../api/records';
+import type { CountedPiece, ProfilePlan } from '../planning';
+
+export interface ProfileMaterial {
+  key: string;
+  profile: ProfileSnapshot;
+  color: string;
+  /** The net length of all required pieces, oversize ones included. */
+  lengthMm: number;
+  /** The weight of that length, or null without the profile's kg/m. */
+  weightKg: number | null;
+  /** The bars of the cutting plan, cut ones included. Oversize pieces are in none of them. */
+  barCount: number;
+  cutBarCount: number;
+  /** The weight of `barCount` whole bars. */
+  barWeightKg: number | null;
+  oversizePieces: CountedPiece[];
+}
+
+const WEIGHT_FRACTION_DIGITS = 6;
+
+function calculateWeightKg({ kgPerM }: ProfileSnapshot, lengthMm: number): number | null {
+  if (kgPerM === null) return null;
+  return roundHalfUp(toFraction(kgPerM).mul(lengthMm).div(1000), WEIGHT_FRACTION_DIGITS);
+}
+
+export function summarizeProfiles(plans: readonly ProfilePlan[]): ProfileMaterial[] {
+  return plans.flatMap((plan) => {
+    const { key, profile, color, barCount, cutBarCount, oversizePieces } = plan;
+    if (!profile) return [];
+    const lengthMm = plan.requiredPieces.reduce(
+      (sumMm, piece) => sumMm + piece.lengthMm * piece.pieceCount,
+      0,
+    );
+    const weightKg = calculateWeightKg(profile, lengthMm);
+    const barWeightKg = calculateWeightKg(profile, barCount * profile.stockLengthMm);
+    return [
+      {
+        key,
+        profile,
+        color,
+        lengthMm,
+        weightKg,
+        barCount,
+        cutBarCount,
+        barWeightKg,
+        oversizePieces,
+      },
+    ];
+  });
+}

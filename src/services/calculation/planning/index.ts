@@ -1,0 +1,15 @@
+export { createCutMarks, formatBarNumbers, getBarYieldPct, isBarCut } from './bars';
+export { getProfilePlans } from './getProfilePlans';
+export { getCutColor, getProfileColorKey, groupPieces } from './groupPieces';
+export { optimizeCutsCached } from './optimizeCutsCached';
+export { countPieces, getPieceKey } from './pieces';
+export { planProject, planRemainingPieces } from './planRemainingPieces';
+export type {
+  BarGroup,
+  CountedPiece,
+  PlannedBar,
+  PlanningSource,
+  ProfilePlan,
+  ReassignedPiece,
+  StockSettings,
+} from './types';

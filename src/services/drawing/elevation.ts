@@ -1,0 +1,89 @@
+import type { Elevation } from '../api/records';
+import { MAX_PANELS_PER_MODEL } from '../limits';
+import { DIMENSION_MARGIN, drawDimensions } from './dimensions';
+import { clamp, createCenteredBox, traceBox } from './geometry';
+import { layOutJoinery } from './joinery';
+import { traceLeafSymbols } from './leaves';
+import type { Drawing, PathShape, Size } from './shapes';
+
+export interface ElevationOptions extends Size {
+  showDimensions?: boolean;
+}
+
+/** Leaves room for the outline's stroke. */
+const EDGE_MARGIN = 1;
+/** The least space around the frame's centre in which a dimension's text is not clipped. */
+const MIN_DIMENSIONED_SIZE = 80;
+
+/** Drops what cannot be drawn, such as a transom above a height that is still being typed. */
+function normalizeElevation(elevation: Elevation): Elevation {
+  const { transomSplitMm, heightMm, leafCount } = elevation;
+  const hasTransom = transomSplitMm !== null && transomSplitMm > 0 && transomSplitMm < heightMm;
+  return {
+    ...elevation,
+    leafCount: clamp(Math.floor(leafCount) || 1, 1, MAX_PANELS_PER_MODEL),
+    transomSplitMm: hasTransom ? transomSplitMm : null,
+  };
+}
+
+function isPositiveSize(value: number): boolean {
+  return Number.isFinite(value) && value > 0;
+}
+
+/**
+ * Draws a door as seen from outside, to scale and centred in `options.width` × `options.height`.
+ * Shapes of one style share a path, so that a thumbnail is at most six native views.
+ */
+export function drawElevation(input: Elevation, options: ElevationOptions): Drawing {
+  const { width, height } = options;
+  const elevation = normalizeElevation(input);
+  const hasDimensions =
+    options.showDimensions === true && Math.min(width, height) >= MIN_DIMENSIONED_SIZE;
+  const margin = hasDimensions ? DIMENSION_MARGIN : EDGE_MARGIN;
+  const scale = Math.min(
+    (width - 2 * margin) / elevation.widthMm,
+    (height - margin - EDGE_MARGIN) / elevation.heightMm,
+  );
+  if (![elevation.widthMm, elevation.heightMm, scale].every(isPositiveSize)) {
+    return { width, height, shapes: [] };
+  }
+
+  const frame = createCenteredBox(
+    [width / 2, (height + margin - EDGE_MARGIN) / 2],
+    elevation.widthMm * scale,
+    elevation.heightMm * scale,
+  );
+  const { joints, panes, leaves } = layOutJoinery(elevation, frame, scale);
+  const { triangles, arrows, hardware } = traceLeafSymbols(leaves, elevation);
+  const strokeWidth = clamp(scale * 12, 0.5, 1);
+  const dashLengths = elevation.opensInward ? [1.5, 2.5] : [5, 3.5];
+
+  const paths: PathShape[] = [
+    { kind: 'path', data: traceBox(frame), fill: 'frame' },
+    {
+      kind: 'path',
+      data: panes.map(traceBox).join(''),
+      fill: 'glass',
+      stroke: 'outline',
+      strokeWidth,
+    },
+    { kind: 'path', data: joints.join(''), stroke: 'outline', strokeWidth },
+    {
+      kind: 'path',
+      data: triangles.join(''),
+      stroke: 'outline',
+      strokeWidth: strokeWidth * 0.75,
+      dashLengths: dashLengths.map((length) => length * strokeWidth),
+    },
+    { kind: 'path', data: arrows.join(''), stroke: 'outline', strokeWidth: strokeWidth * 1.25 },
+    { kind: 'path', data: hardware.join(''), fill: 'outline' },
+  ];
+  return {
+    width,
+    height,
+    shapes: [
+      ...paths.filter((path) => path.data !== ''),
+      ...(hasDimensions ? drawDimensions(elevation, frame) : []),
+    ],
+  };
+}
