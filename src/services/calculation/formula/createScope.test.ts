@@ -1,0 +1,44 @@
+import { catchFormulaError, createScope, evaluateFormula } from '.';
+
+function evaluate(expression, definitions) {
+  return catchFormulaError(() => evaluateFormula(expression, createScope(definitions)).valueOf());
+}
+
+it('resolves a variable that refers to a later one', () => {
+  const definitions = [
+    { name: 'glassMm', expr: 'sashMm - 142' },
+    { name: 'sashMm', expr: '858' },
+  ];
+  expect(evaluate('GLASSMM', definitions)).toBe(716);
+});
+
+it('rounds a variable before another formula uses it', () => {
+  expect(evaluate('halfMm * 2', [{ name: 'halfMm', expr: '1203 / 2' }])).toBe(1204);
+});
+
+it('reports a cycle in the variable that closes it', () => {
+  const definitions = [
+    { name: 'a', expr: 'b + 1' },
+    { name: 'b', expr: '2 * a' },
+  ];
+  expect(evaluate('a', definitions)).toMatchObject({ code: 'cycle', sourceName: 'b', position: 4 });
+});
+
+it('names a missing constant and does not take it as 0', () => {
+  expect(evaluate('100 - gapMm', [{ name: 'gapMm', value: null }])).toMatchObject({
+    code: 'missingConstant',
+    text: 'gapMm',
+  });
+});
+
+it('does not evaluate a variable that no formula uses', () => {
+  expect(evaluate('5', [{ name: 'broken', expr: '1 / 0' }])).toBe(5);
+});
+
+it('rejects a chain of variables deeper than the nesting limit', () => {
+  const definitions = Array.from({ length: 200 }, (_, index) => ({
+    name: `v${index}`,
+    expr: index === 199 ? '1' : `v${index + 1}`,
+  }));
+  expect(evaluate('v0', definitions)).toMatchObject({ code: 'tooDeep' });
+});
