@@ -1,0 +1,15 @@
+export { calibrate, getMeasurableConstants } from './calibrate';
+export { canOmitPart, omitParts, type SystemRecords } from './omitParts';
+export {
+  listReadyModels,
+  summarizeCalibration,
+  type CalibrationSummary,
+  type ConstantChange,
+} from './summarizeCalibration';
+export type {
+  Calibration,
+  MeasurableConstant,
+  Measurement,
+  MeasurementError,
+  Sample,
+} from './types';
