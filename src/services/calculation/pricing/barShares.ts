@@ -1,6 +1,7 @@
 import { Fraction } from '../../../utils';
 import type { ProfileSnapshot } from '../../api/records';
-import { type CuttingProblem, optimizeCuts } from '../cutting';
+import type { PieceGroup } from '../cutting';
+import { getCutColor, optimizeCutsCached, type StockSettings } from '../planning';
 import type { PriceableDoor } from './types';
 
 /** The bars that a whole project takes of one profile and color, oversize pieces aside. */
@@ -13,55 +14,67 @@ export interface BarUsage {
 /** Keyed by `getBarKey`. */
 export type BarUsages = ReadonlyMap<string, BarUsage>;
 
-function getUsableLengthMm(door: PriceableDoor, profile: ProfileSnapshot): number {
-  return profile.stockLengthMm - door.snapshot.endTrimMm;
+/** The pieces that fit the stock. */
+interface BarDemand {
+  stock: StockSettings;
+  pieces: PieceGroup[];
+}
+
+function getStock({ snapshot }: PriceableDoor, { stockLengthMm }: ProfileSnapshot): StockSettings {
+  return { stockLengthMm, kerfMm: snapshot.kerfMm, endTrimMm: snapshot.endTrimMm };
+}
+
+function getUsableLengthMm({ stockLengthMm, endTrimMm }: StockSettings): number {
+  return Math.max(stockLengthMm - endTrimMm, 1);
 }
 
 /**
- * The key includes the door's stored stock length and kerf. A stale door therefore keeps its
- * share when a colleague saves another door under new values.
+ * The key includes the door's stored stock settings. A stale door therefore keeps its share when
+ * another door is saved under a new stock length or kerf.
  */
 function getBarKey(door: PriceableDoor, profile: ProfileSnapshot): string {
-  const color = profile.material === 'steel' ? '' : door.color;
-  return `${profile.id}:${getUsableLengthMm(door, profile)}:${door.snapshot.kerfMm}:${color}`;
+  const { stockLengthMm, kerfMm, endTrimMm } = getStock(door, profile);
+  return [profile.id, stockLengthMm, kerfMm, endTrimMm, getCutColor(profile, door.color)].join('/');
 }
 
-function buildProblem(
+function collectDemand(
   door: PriceableDoor,
   profile: ProfileSnapshot,
   projectDoors: readonly PriceableDoor[],
-): CuttingProblem {
-  const stockLengthMm = getUsableLengthMm(door, profile);
-  const pieces = [];
+): BarDemand {
+  const stock = getStock(door, profile);
+  const usableLengthMm = getUsableLengthMm(stock);
+  const cutColor = getCutColor(profile, door.color);
+  const pieces: PieceGroup[] = [];
   for (const { color, parts, qty } of projectDoors) {
-    if (profile.material !== 'steel' && color !== door.color) continue;
+    if (getCutColor(profile, color) !== cutColor) continue;
     for (const { profileId, lengthMm, count } of parts) {
-      if (profileId === profile.id && lengthMm <= stockLengthMm) {
+      if (profileId === profile.id && lengthMm <= usableLengthMm) {
         pieces.push({ lengthMm, pieceCount: count * qty });
       }
     }
   }
-  return { stockLengthMm, kerfMm: door.snapshot.kerfMm, pieces };
+  return { stock, pieces };
 }
 
-/** Returns a problem over `projectDoors` for each profile that one of `doors` prices per bar. */
-function collectProblems(
+/** Returns the demand of `projectDoors` for each profile that one of `doors` prices per bar. */
+function collectDemands(
   doors: readonly PriceableDoor[],
   projectDoors: readonly PriceableDoor[],
-): Map<string, CuttingProblem> {
-  const problems = new Map<string, CuttingProblem>();
+): Map<string, BarDemand> {
+  const demands = new Map<string, BarDemand>();
   for (const door of doors) {
     for (const profile of door.snapshot.profiles) {
       if (profile.priceMode !== 'perBar') continue;
       const key = getBarKey(door, profile);
-      if (!problems.has(key)) problems.set(key, buildProblem(door, profile, projectDoors));
+      if (!demands.has(key)) demands.set(key, collectDemand(door, profile, projectDoors));
     }
   }
-  return problems;
+  return demands;
 }
 
-function getUsedLengthMm({ pieces, kerfMm }: CuttingProblem): number {
-  return pieces.reduce((sum, piece) => sum + (piece.lengthMm + kerfMm) * piece.pieceCount, 0);
+function getUsedLengthMm({ pieces, stock }: BarDemand): number {
+  return pieces.reduce((sum, piece) => sum + (piece.lengthMm + stock.kerfMm) * piece.pieceCount, 0);
 }
 
 export function hasProfilePricedPerBar(door: PriceableDoor): boolean {
@@ -73,10 +86,10 @@ export async function planBarUsages(
   signal?: AbortSignal,
 ): Promise<BarUsages> {
   const barUsages = new Map<string, BarUsage>();
-  for (const [key, problem] of collectProblems(doors, doors)) {
-    const { patterns } = await optimizeCuts(problem, { signal });
+  for (const [key, demand] of collectDemands(doors, doors)) {
+    const { patterns } = await optimizeCutsCached(demand.pieces, demand.stock, { signal });
     const barCount = patterns.reduce((sum, pattern) => sum + pattern.barCount, 0);
-    barUsages.set(key, { barCount, usedLengthMm: getUsedLengthMm(problem) });
+    barUsages.set(key, { barCount, usedLengthMm: getUsedLengthMm(demand) });
   }
   return barUsages;
 }
@@ -87,10 +100,12 @@ export function estimateBarUsages(
   otherDoors: readonly PriceableDoor[],
 ): BarUsages {
   const barUsages = new Map<string, BarUsage>();
-  for (const [key, problem] of collectProblems([door], [door, ...otherDoors])) {
-    const usedLengthMm = getUsedLengthMm(problem);
+  for (const [key, demand] of collectDemands([door], [door, ...otherDoors])) {
+    const usedLengthMm = getUsedLengthMm(demand);
     // The last piece of a bar can end without a kerf.
-    const barCount = Math.ceil(usedLengthMm / (problem.stockLengthMm + problem.kerfMm));
+    const barCount = Math.ceil(
+      usedLengthMm / (getUsableLengthMm(demand.stock) + demand.stock.kerfMm),
+    );
     barUsages.set(key, { barCount, usedLengthMm });
   }
   return barUsages;
@@ -105,16 +120,13 @@ export function getBarShare(
   profile: ProfileSnapshot,
   barUsages: BarUsages,
 ): Fraction {
-  const usableLengthMm = getUsableLengthMm(door, profile);
+  const usableLengthMm = getUsableLengthMm(getStock(door, profile));
   let usedLengthMm = 0;
   let oversizeBarCount = 0;
   for (const { profileId, lengthMm, count } of door.parts) {
     if (profileId !== profile.id) continue;
     if (lengthMm <= usableLengthMm) usedLengthMm += (lengthMm + door.snapshot.kerfMm) * count;
-    // An end trim can exceed a short stock length; the piece is then costed on untrimmed bars.
-    else
-      oversizeBarCount +=
-        Math.ceil(lengthMm / (usableLengthMm > 0 ? usableLengthMm : profile.stockLengthMm)) * count;
+    else oversizeBarCount += Math.ceil(lengthMm / usableLengthMm) * count;
   }
   if (usedLengthMm === 0) return new Fraction(oversizeBarCount);
 

@@ -1,3 +1,4 @@
+import { getProfileLabel } from '../door';
 import type { MissingPrice, PriceableDoor } from './types';
 
 export function removeRepeatedPrices(missingPrices: readonly MissingPrice[]): MissingPrice[] {
@@ -8,7 +9,7 @@ export function findMissingPrices(door: PriceableDoor): MissingPrice[] {
   const missingPrices: MissingPrice[] = [];
   for (const profile of door.snapshot.profiles) {
     if (!door.parts.some((part) => part.profileId === profile.id)) continue;
-    const item = { id: profile.id, name: profile.code || profile.name };
+    const item = { id: profile.id, name: getProfileLabel(profile) };
     if (profile.price === null) missingPrices.push({ kind: 'profilePrice', ...item });
     if (profile.priceMode === 'perKg' && profile.kgPerM === null) {
       missingPrices.push({ kind: 'profileWeight', ...item });

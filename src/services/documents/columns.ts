@@ -1,0 +1,23 @@
+import {
+  type Box,
+  createCheckBox,
+  createSpacer,
+  createStack,
+  createText,
+  type TableColumn,
+  type TextStyle,
+} from './layout';
+import type { Locale } from './locale';
+
+export function createCheckColumn({ t }: Locale): TableColumn<unknown> {
+  return {
+    title: t('documents.check'),
+    widthPx: 50,
+    align: 'right',
+    getCell: () => createCheckBox(),
+  };
+}
+
+export function createTableHeading(title: string, detail = '', style: TextStyle = 'heading'): Box {
+  return createStack([createSpacer(12), createText(title, style), createText(detail, 'muted')]);
+}

@@ -1,0 +1,125 @@
+import { formatDecimal } from '../../utils';
+import type { CountedPiece } from '../calculation/planning';
+import { addToTally, type PieceTally } from '../calculation/planning/pieces';
+import { drawBar } from '../drawing';
+import { createTableHeading } from './columns';
+import {
+  type Box,
+  createCheckBox,
+  createColumns,
+  createDrawing,
+  createPairs,
+  createSpacer,
+  createStack,
+  createText,
+  layOutTable,
+  type Table,
+} from './layout';
+import { formatAngles, formatWeight, joinDetails, type Locale } from './locale';
+import type { CuttingRow, CuttingTable } from './types';
+
+function createPieceLine(piece: CountedPiece): Box {
+  return createColumns([
+    { content: createText(`${piece.lengthMm} ×${piece.pieceCount}`, 'strong'), widthPx: 68 },
+    { content: createText(formatAngles(piece), 'muted'), widthPx: 58 },
+    { content: createText(joinDetails([piece.doorLabel, piece.partName]), 'muted') },
+  ]);
+}
+
+/** The list under the diagram gives every piece in full, however short it is drawn. */
+function createBarCell(row: CuttingRow): Box {
+  const tally: PieceTally = new Map();
+  for (const piece of row.pieces) addToTally(tally, piece, 1);
+  return createStack([
+    createSpacer(3),
+    createDrawing((width) => drawBar(row, { width })),
+    createSpacer(3),
+    ...createPairs([...tally.values()].map(createPieceLine), 6),
+  ]);
+}
+
+function describeTable(table: CuttingTable, { t, language }: Locale): string {
+  const { stockLengthMm, kerfMm, endTrimMm } = table.stock;
+  return joinDetails([
+    t('documents.cutting.bars', { count: table.barCount, stockLengthMm }),
+    table.barWeightKg === null ? null : formatWeight(table.barWeightKg, language),
+    t('documents.cutting.kerf', { kerfMm }),
+    endTrimMm > 0 ? t('documents.cutting.endTrim', { endTrimMm }) : null,
+    t('documents.cutting.yield', { percent: formatDecimal(table.yieldPct, language, 1) }),
+    t('documents.cutting.totalOffcut', {
+      metres: formatDecimal(table.offcutMm / 1000, language, 2),
+    }),
+  ]);
+}
+
+/** Returns the bars of one profile and color, then the cut pieces that changed door and the oversize pieces. */
+export function layOutCuttingTable(table: CuttingTable, locale: Locale): (Box | Table)[] {
+  const { t } = locale;
+  const title = joinDetails([table.code, table.name, table.color]);
+  const bars = layOutTable({
+    heading: createTableHeading(title, describeTable(table, locale)),
+    rows: table.rows,
+    columns: [
+      {
+        title: t('documents.cutting.barNumber'),
+        widthPx: 66,
+        getCell: ({ barNumbers, barCount, isCut }) =>
+          createStack([
+            createText(barNumbers, barCount > 1 ? 'body' : 'length'),
+            createText(barCount > 1 ? `×${barCount}` : '', 'length'),
+            createText(isCut ? t('documents.cutting.alreadyCut') : '', 'strong'),
+          ]),
+      },
+      { title: t('documents.cutting.pieces'), getCell: createBarCell },
+      {
+        title: t('documents.cutting.offcut'),
+        widthPx: 66,
+        align: 'right',
+        getCell: (row) =>
+          createStack([
+            createText(String(row.offcutMm), 'strong'),
+            createSpacer(4),
+            createCheckBox(row.isCut),
+          ]),
+      },
+    ],
+  });
+  const oversizePieces = layOutTable({
+    heading: createTableHeading(
+      t('documents.cutting.oversize', { title, stockLengthMm: table.stock.stockLengthMm }),
+      '',
+      'danger',
+    ),
+    rows: table.oversizePieces,
+    columns: [
+      { title: t('documents.doorLabel'), style: 'danger', getCell: (piece) => piece.doorLabel },
+      { title: t('documents.part'), style: 'danger', getCell: (piece) => piece.partName },
+      {
+        title: t('documents.length'),
+        widthPx: 90,
+        style: 'danger',
+        getCell: (piece) => piece.lengthMm,
+      },
+      { title: t('documents.angles'), widthPx: 90, style: 'danger', getCell: formatAngles },
+      {
+        title: t('documents.quantity'),
+        widthPx: 80,
+        align: 'right',
+        style: 'danger',
+        getCell: (piece) => piece.pieceCount,
+      },
+    ],
+  });
+  const reassignments = table.reassignedPieces.map(({ target, ...piece }) =>
+    createText(
+      t('documents.cutting.reassigned', {
+        lengthMm: piece.lengthMm,
+        pieceCount: piece.pieceCount,
+        source: joinDetails([piece.doorLabel, piece.partName]),
+        target: joinDetails([target.doorLabel, target.partName]),
+      }),
+      'strong',
+    ),
+  );
+  return [bars, ...reassignments, oversizePieces];
+}

@@ -1,0 +1,125 @@
+import { type Drawing, renderSvg } from '../../drawing';
+import { countLines } from './countLines';
+import { type Html, markup, trustMarkup } from './html';
+import { CHECK_BOX_SIZE_PX, TEXT_STYLES, type TextStyle } from './styles';
+
+/** Markup with an upper bound on its printed height. */
+export interface Block {
+  html: Html;
+  heightPx: number;
+}
+
+/** Content that is laid out once its width is known. */
+export type Box = (widthPx: number) => Block;
+
+export type Alignment = 'left' | 'center' | 'right';
+
+export interface ColumnSize {
+  /** Columns without a width share the remaining width equally. */
+  widthPx?: number;
+  align?: Alignment;
+}
+
+const RULE_HEIGHTS_PX = { accentRule: 3, strongRule: 1, faintRule: 1 };
+
+/** An empty `text` takes no space. */
+export function createText(text: string, style: TextStyle = 'body'): Box {
+  const { sizePx, lineHeightPx } = TEXT_STYLES[style];
+  return (widthPx) => ({
+    html: markup`<div class="${style}">${text}</div>`,
+    heightPx: text === '' ? 0 : countLines(text, sizePx, widthPx) * lineHeightPx,
+  });
+}
+
+/** One box for each line that the user typed, so that a long text can continue on the next page. */
+export function createParagraphs(text: string, style: TextStyle = 'body'): Box[] {
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter((line) => line !== '')
+    .map((line) => createText(line, style));
+}
+
+export function createSpacer(heightPx: number): Box {
+  return () => ({ html: markup`<div style="height:${heightPx}px"></div>`, heightPx });
+}
+
+export function createRule(kind: keyof typeof RULE_HEIGHTS_PX): Box {
+  return () => ({ html: markup`<div class="${kind}"></div>`, heightPx: RULE_HEIGHTS_PX[kind] });
+}
+
+export function createCheckBox(isChecked = false): Box {
+  const className = isChecked ? 'checkBox checked' : 'checkBox';
+  return () => ({ html: markup`<div class="${className}"></div>`, heightPx: CHECK_BOX_SIZE_PX });
+}
+
+export function createDrawing(draw: (widthPx: number) => Drawing): Box {
+  return (widthPx) => {
+    const drawing = draw(widthPx);
+    return { html: trustMarkup(renderSvg(drawing)), heightPx: drawing.height };
+  };
+}
+
+export function createImage(dataUri: string, heightPx: number): Box {
+  return (widthPx) => ({
+    html: markup`<img src="${dataUri}" alt="" width="${widthPx}" height="${heightPx}">`,
+    heightPx,
+  });
+}
+
+export function createStack(boxes: readonly Box[]): Box {
+  return (widthPx) => {
+    const blocks = boxes.map((box) => box(widthPx));
+    return {
+      html: markup`${blocks.map((block) => block.html)}`,
+      heightPx: blocks.reduce((sum, block) => sum + block.heightPx, 0),
+    };
+  };
+}
+
+export function resolveWidths<TColumn extends ColumnSize>(
+  columns: readonly TColumn[],
+  totalWidthPx: number,
+): (TColumn & { widthPx: number })[] {
+  const fixedWidthPx = columns.reduce((sum, column) => sum + (column.widthPx ?? 0), 0);
+  const flexibleCount = columns.filter((column) => column.widthPx === undefined).length;
+  const sharedWidthPx = Math.floor((totalWidthPx - fixedWidthPx) / flexibleCount);
+  return columns.map((column) => ({ ...column, widthPx: column.widthPx ?? sharedWidthPx }));
+}
+
+export function createColumns(
+  columns: readonly (ColumnSize & { content: Box })[],
+  {
+    gapPx = 0,
+    alignItems = 'flex-start',
+  }: { gapPx?: number; alignItems?: 'flex-start' | 'center' | 'flex-end' } = {},
+): Box {
+  return (totalWidthPx) => {
+    const blocks = resolveWidths(columns, totalWidthPx - gapPx * (columns.length - 1)).map(
+      ({ content, widthPx, align = 'left' }) => {
+        const { html, heightPx } = content(widthPx);
+        return {
+          html: markup`<div class="${align}" style="width:${widthPx}px">${html}</div>`,
+          heightPx,
+        };
+      },
+    );
+    const style = `gap:${gapPx}px;align-items:${alignItems}`;
+    return {
+      html: markup`<div class="columns" style="${style}">${blocks.map((block) => block.html)}</div>`,
+      heightPx: Math.max(0, ...blocks.map((block) => block.heightPx)),
+    };
+  };
+}
+
+/** Lays `boxes` out two to a row, reading across. */
+export function createPairs(boxes: readonly Box[], gapPx: number): Box[] {
+  const rows: Box[] = [];
+  for (let index = 0; index < boxes.length; index += 2) {
+    const pair = [boxes[index], boxes[index + 1]].map((box) => ({
+      content: box ?? createSpacer(0),
+    }));
+    rows.push(createColumns(pair, { gapPx, alignItems: 'center' }));
+  }
+  return rows;
+}

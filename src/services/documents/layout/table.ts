@@ -1,0 +1,72 @@
+import {
+  type Block,
+  type Box,
+  type ColumnSize,
+  createSpacer,
+  createText,
+  resolveWidths,
+} from './boxes';
+import { type Html, markup } from './html';
+import {
+  CELL_PADDING_X_PX,
+  CELL_PADDING_Y_PX,
+  PAGE_WIDTH_PX,
+  ROW_BORDER_PX,
+  type TextStyle,
+} from './styles';
+
+export interface TableColumn<TRow> extends ColumnSize {
+  title: string;
+  /** Applies when `getCell` returns text. */
+  style?: TextStyle;
+  getCell: (row: TRow, rowIndex: number) => Box | string | number;
+}
+
+/** A table that may continue over pages. Each page repeats its heading and column titles. */
+export interface Table {
+  /** The height of the heading and the column titles. */
+  headHeightPx: number;
+  rows: Block[];
+  renderRows: (rows: readonly Block[]) => Html;
+}
+
+export function layOutTable<TRow>(input: {
+  heading?: Box;
+  columns: readonly TableColumn<TRow>[];
+  rows: readonly TRow[];
+}): Table {
+  const columns = resolveWidths(input.columns, PAGE_WIDTH_PX);
+
+  function layOutRow(tag: 'th' | 'td', getBox: (column: TableColumn<TRow>) => Box): Block {
+    let contentHeightPx = 0;
+    const cells = columns.map((column) => {
+      const { html, heightPx } = getBox(column)(column.widthPx - 2 * CELL_PADDING_X_PX);
+      contentHeightPx = Math.max(contentHeightPx, heightPx);
+      return markup`<${tag} class="${column.align ?? 'left'}">${html}</${tag}>`;
+    });
+    return {
+      html: markup`<tr>${cells}</tr>`,
+      heightPx: contentHeightPx + 2 * CELL_PADDING_Y_PX + ROW_BORDER_PX,
+    };
+  }
+
+  const heading = (input.heading ?? createSpacer(0))(PAGE_WIDTH_PX);
+  const titles = layOutRow('th', (column) => createText(column.title, 'label'));
+  const widths = columns.map((column) => markup`<col style="width:${column.widthPx}px">`);
+  return {
+    headHeightPx: heading.heightPx + titles.heightPx,
+    rows: input.rows.map((row, rowIndex) =>
+      layOutRow('td', (column) => {
+        const cell = column.getCell(row, rowIndex);
+        return typeof cell === 'function' ? cell : createText(String(cell), column.style);
+      }),
+    ),
+    renderRows: (rows) =>
+      markup`${heading.html}<table><colgroup>${widths}</colgroup><thead>${titles.html}</thead><tbody>${rows.map((row) => row.html)}</tbody></table>`,
+  };
+}
+
+/** A table without rows prints nothing. */
+export function getTableHeightPx({ headHeightPx, rows }: Table): number {
+  return rows.length === 0 ? 0 : rows.reduce((sum, row) => sum + row.heightPx, headHeightPx);
+}

@@ -1,0 +1,48 @@
+import {
+  type Box,
+  createColumns,
+  createImage,
+  createRule,
+  createSpacer,
+  createStack,
+  createText,
+} from './layout';
+import { formatTimestamp, joinDetails, type Locale } from './locale';
+import type { DocumentHeading } from './types';
+
+const LOGO_SIZE_PX = 56;
+
+/** Returns the header of each page of a section: the workshop, the project and the export time. */
+export function createPageHeader(
+  input: { title: string; heading: DocumentHeading; logoDataUri?: string | null },
+  { t }: Locale,
+): (pageLabel: string) => Box {
+  const { workshop, projectName, exportedAt } = input.heading;
+  const logoColumns = input.logoDataUri
+    ? [{ widthPx: LOGO_SIZE_PX, content: createImage(input.logoDataUri, LOGO_SIZE_PX) }]
+    : [];
+  const sender = createStack([
+    createText(workshop.name, 'heading'),
+    createText(workshop.address, 'muted'),
+    createText(workshop.phone, 'muted'),
+  ]);
+  const timestamp = formatTimestamp(exportedAt);
+  const pageWord = t('documents.page');
+
+  return (pageLabel) => {
+    const subject = createStack([
+      createText(input.title.toUpperCase(), 'title'),
+      createText(projectName, 'strong'),
+      createText(joinDetails([timestamp, `${pageWord} ${pageLabel}`]), 'muted'),
+    ]);
+    return createStack([
+      createColumns([...logoColumns, { content: sender }, { content: subject, align: 'right' }], {
+        gapPx: 12,
+        alignItems: 'flex-end',
+      }),
+      createSpacer(8),
+      createRule('accentRule'),
+      createSpacer(12),
+    ]);
+  };
+}

@@ -1,0 +1,136 @@
+import type { DoorInput, ProfileMaterial, ProjectInput, WorkshopInput } from '../api/records';
+import { getProfileLabel } from '../calculation/door';
+import { type Materials, summarizeMaterials } from '../calculation/materials';
+import {
+  type BarGroup,
+  formatBarNumbers,
+  isBarCut,
+  type ProfilePlan,
+} from '../calculation/planning';
+import type {
+  BarOrder,
+  CuttingRow,
+  CuttingTable,
+  DocumentHeading,
+  DoorSheet,
+  OrdersInput,
+  ProductionInput,
+} from './types';
+
+export interface ProductionSource {
+  workshop: WorkshopInput;
+  project: ProjectInput;
+  doors: readonly DoorInput[];
+  /** Up to date for `doors`. */
+  plans: readonly ProfilePlan[];
+  exportedAt: string;
+}
+
+function buildHeading({ workshop, project, exportedAt }: ProductionSource): DocumentHeading {
+  const { name, address, phone } = workshop;
+  return { workshop: { name, address, phone }, projectName: project.name, exportedAt };
+}
+
+function buildDoorSheet(door: DoorInput): DoorSheet {
+  const { label, color, note, qty, elevation } = door;
+  const { modelName, systemName, accessorySetName, profiles, glassTypes } = door.snapshot;
+  return {
+    label,
+    modelName,
+    systemName,
+    color,
+    accessorySetName,
+    note,
+    qty,
+    elevation,
+    parts: door.parts.map(({ profileId, ...part }) => {
+      const profile = profiles.find(({ id }) => id === profileId);
+      return { ...part, profileLabel: profile ? getProfileLabel(profile) : '' };
+    }),
+    panes: door.panes.map(({ glassTypeId, ...pane }) => ({
+      ...pane,
+      glassName: glassTypes.find(({ id }) => id === glassTypeId)?.name ?? '',
+    })),
+    accessories: door.accessories.map(({ name, unit, quantity }) => ({
+      name,
+      unit,
+      count: quantity,
+    })),
+  };
+}
+
+/** Cut bars get a row of their own, so that a new printout never has them cut again. */
+function buildCuttingRows(group: BarGroup): CuttingRow[] {
+  const { stockLengthMm, kerfMm, endTrimMm, pieces, offcutMm } = group;
+  return [true, false].flatMap((isCut) => {
+    const bars = group.bars.filter((bar) => isBarCut(bar) === isCut);
+    if (bars.length === 0) return [];
+    const barNumbers = formatBarNumbers(bars);
+    return {
+      stockLengthMm,
+      kerfMm,
+      endTrimMm,
+      pieces,
+      offcutMm,
+      isCut,
+      barNumbers,
+      barCount: bars.length,
+    };
+  });
+}
+
+function buildCuttingTables(plans: readonly ProfilePlan[], materials: Materials): CuttingTable[] {
+  return plans.flatMap((plan) => {
+    const material = materials.profiles.find(({ key }) => key === plan.key);
+    if (!material) return [];
+    const { color, stock, barCount, yieldPct, offcutMm, reassignedPieces, oversizePieces } = plan;
+    return {
+      code: material.profile.code,
+      name: material.profile.name,
+      barWeightKg: material.barWeightKg,
+      rows: plan.barGroups.flatMap(buildCuttingRows),
+      color,
+      stock,
+      barCount,
+      yieldPct,
+      offcutMm,
+      reassignedPieces,
+      oversizePieces,
+    };
+  });
+}
+
+export function buildProductionInput(source: ProductionSource): ProductionInput {
+  const materials = summarizeMaterials(source.doors, source.plans);
+  return {
+    heading: buildHeading(source),
+    doors: source.doors.map(buildDoorSheet),
+    cuttingTables: buildCuttingTables(source.plans, materials),
+    glass: materials.glass,
+  };
+}
+
+export function buildOrdersInput(source: ProductionSource): OrdersInput {
+  const { profiles, glass, accessories } = summarizeMaterials(source.doors, source.plans);
+  const listBars = (material: ProfileMaterial): BarOrder[] =>
+    profiles
+      .filter(({ profile }) => profile.material === material)
+      .map(({ profile, color, barCount, barWeightKg, oversizePieces }) => ({
+        code: profile.code,
+        name: profile.name,
+        stockLengthMm: profile.stockLengthMm,
+        color,
+        barCount,
+        barWeightKg,
+        oversizePieces: oversizePieces.map(({ lengthMm, pieceCount }) => ({
+          lengthMm,
+          pieceCount,
+        })),
+      }));
+  return {
+    heading: buildHeading(source),
+    bars: { aluminum: listBars('aluminum'), upvc: listBars('upvc'), steel: listBars('steel') },
+    glass,
+    accessories,
+  };
+}
