@@ -1,0 +1,19 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import type { Api } from '../api/client';
+import type { Services } from '../device/services';
+import type { WorkspaceStorage } from '../store/persistence/workspaceStorage';
+import type { Selectors } from '../store/selectors';
+import type { AppStore } from '../store/store';
+
+/** What the parts of an open workspace share. */
+export interface WorkspaceContext extends Pick<AppStore, 'getState' | 'subscribe'> {
+  services: Services;
+  api: Api;
+  selectors: Selectors;
+  storage: WorkspaceStorage;
+  deviceId: string;
+  /** Does nothing once the workspace is closed, so that a late reply cannot reach the next user. */
+  dispatch: (action: UnknownAction) => void;
+  isClosed: () => boolean;
+}

@@ -1,0 +1,26 @@
+import { ApiError } from '../api/errors';
+import type { DoorInput } from '../api/records';
+import { MAX_DOORS_PER_PROJECT, MAX_PIECES_PER_PROJECT } from '../limits';
+
+function countPieces(doors: DoorInput[]): number {
+  let pieceCount = 0;
+  for (const { parts, qty } of doors) {
+    for (const { count } of parts) pieceCount += count * qty;
+  }
+  return pieceCount;
+}
+
+/** Throws when `savedDoors` would take a project past a limit. Shrinking one is always allowed. */
+export function checkProjectLimits(currentDoors: DoorInput[], savedDoors: DoorInput[]): void {
+  const savedIds = new Set(savedDoors.map(({ id }) => id));
+  const doors = [...currentDoors.filter(({ id }) => !savedIds.has(id)), ...savedDoors];
+  if (doors.length > MAX_DOORS_PER_PROJECT && doors.length > currentDoors.length) {
+    const message = `${doors.length} door lines exceed the limit of ${MAX_DOORS_PER_PROJECT}.`;
+    throw new ApiError({ code: 'too_many_doors' }, message);
+  }
+  const pieceCount = countPieces(doors);
+  if (pieceCount > MAX_PIECES_PER_PROJECT && pieceCount > countPieces(currentDoors)) {
+    const message = `${pieceCount} pieces exceed the limit of ${MAX_PIECES_PER_PROJECT}.`;
+    throw new ApiError({ code: 'too_many_pieces' }, message);
+  }
+}

@@ -1,0 +1,59 @@
+import type { DoorInput, DoorPrice } from '../api/records';
+import { isPriceApplicable } from '../store/overlay';
+import type { WorkspaceContext } from './context';
+import type { EnqueueMutations } from './mutationQueue';
+
+/**
+ * A price comes back wrong when the server refuses it, or when a device on another release derives
+ * another one. After this many identical writes in a row, this device leaves it.
+ */
+export const MAX_PRICE_WRITE_COUNT = 3;
+
+export interface WriteBackActions {
+  /** Each result applies only while its door has the inputs that it was calculated from. */
+  saveDoorResults: (projectId: string, doors: DoorInput[]) => Promise<void>;
+  /** Leaves out the prices that are already stored or belong to an older result. */
+  saveDoorPrices: (projectId: string, prices: DoorPrice[]) => Promise<void>;
+}
+
+export function createWriteBackActions(
+  { selectors, getState }: WorkspaceContext,
+  enqueueMutations: EnqueueMutations,
+): WriteBackActions {
+  const lastWrites = new Map<string, { signature: string; writeCount: number }>();
+
+  function isDifferent(projectId: string, price: DoorPrice): boolean {
+    const door = selectors.selectRecord(getState(), { kind: 'doors', id: price.id, projectId });
+    return (
+      door !== undefined &&
+      isPriceApplicable(door, price) &&
+      (door.cost !== price.cost || door.price !== price.price)
+    );
+  }
+
+  /** Returns how many times in a row this price has been written, this time included. */
+  function countWrite({ id, computedAt, cost, price }: DoorPrice): number {
+    const signature = `${computedAt} ${cost} ${price}`;
+    const lastWrite = lastWrites.get(id);
+    const writeCount = lastWrite?.signature === signature ? lastWrite.writeCount + 1 : 1;
+    lastWrites.set(id, { signature, writeCount });
+    return writeCount;
+  }
+
+  return {
+    async saveDoorResults(projectId, records) {
+      await enqueueMutations(() => [
+        { operation: { type: 'saveResults', kind: 'doors', projectId, records } },
+      ]);
+    },
+    async saveDoorPrices(projectId, prices) {
+      await enqueueMutations(() => {
+        const records = prices
+          .filter((price) => isDifferent(projectId, price))
+          .filter((price) => countWrite(price) <= MAX_PRICE_WRITE_COUNT)
+          .map(({ id, computedAt, cost, price }) => ({ id, computedAt, cost, price }));
+        return [{ operation: { type: 'savePrices', kind: 'doors', projectId, records } }];
+      });
+    },
+  };
+}
