@@ -25,6 +25,7 @@ export interface BarOptions {
 const BAR_HEIGHT = 42;
 const LENGTH_FONT_SIZE = 13;
 const LABEL_FONT_SIZE = 11;
+const LABEL_PADDING = 4;
 const MITRE_SLANT = 8;
 const HATCH_PITCH = 6;
 const STROKE_WIDTH = 0.75;
@@ -49,7 +50,7 @@ function traceHatching(box: Box): string {
 /** The length and the door label inside the piece, as far as they fit there. */
 function drawInnerLabels(piece: BarPiece, box: Box, fontScale: number): TextShape[] {
   const mitreCount = [piece.startAngle, piece.endAngle].filter((angle) => angle === 45).length;
-  const freeWidth = getWidth(box) - 2 - (mitreCount * MITRE_SLANT) / 2;
+  const freeWidth = getWidth(box) - LABEL_PADDING - (mitreCount * MITRE_SLANT) / 2;
   const [x, centerY] = getCenter(box);
   const createLabel = (text: string, size: number, offset: number, isBold: boolean): TextShape => {
     const y = centerY + offset * fontScale;
@@ -69,10 +70,6 @@ function drawInnerLabels(piece: BarPiece, box: Box, fontScale: number): TextShap
     : [createLabel(lengthText, lengthLabel.fontSize / fontScale, 4.5, true)];
 }
 
-function isSameLabel(first: BarPiece | undefined, second: BarPiece): boolean {
-  return first?.lengthMm === second.lengthMm && first.doorId === second.doorId;
-}
-
 /**
  * Draws a stock bar to scale over `options.width`, with all that is not a piece hatched. Labels
  * that do not fit their piece go underneath, so the drawing's height depends on its content.
@@ -89,9 +86,10 @@ export function drawBar(bar: Bar, { width, fontScale = 1 }: BarOptions): Drawing
     { kind: 'path', data: traceHatching(stock), stroke: 'hatch', strokeWidth: STROKE_WIDTH },
   ];
   const callouts: Callout[] = [];
+  let previousCallout: Callout | undefined;
   let left = stock.left;
 
-  bar.pieces.forEach((piece, index) => {
+  for (const piece of bar.pieces) {
     const box = { ...stock, left, right: left + piece.lengthMm * scale };
     const pitch = (piece.lengthMm + bar.kerfMm) * scale;
     const fill = getPieceFill(piece);
@@ -102,17 +100,18 @@ export function drawBar(bar: Bar, { width, fontScale = 1 }: BarOptions): Drawing
       ...labels,
     );
     left += pitch;
-    if (labels.length === 2) return;
 
-    const lastCallout = callouts.at(-1);
-    if (lastCallout?.lengthMm === piece.lengthMm && isSameLabel(bar.pieces[index - 1], piece)) {
-      lastCallout.pieceCount += 1;
-      lastCallout.anchorX += pitch / 2;
+    const { lengthMm, doorLabel } = piece;
+    if (labels.length === 2) {
+      previousCallout = undefined;
+    } else if (previousCallout?.lengthMm === lengthMm && previousCallout.doorLabel === doorLabel) {
+      previousCallout.pieceCount += 1;
+      previousCallout.anchorX += pitch / 2;
     } else {
-      const { lengthMm, doorLabel } = piece;
-      callouts.push({ lengthMm, doorLabel, fill, pieceCount: 1, anchorX: getCenter(box)[0] });
+      previousCallout = { lengthMm, doorLabel, fill, pieceCount: 1, anchorX: getCenter(box)[0] };
+      callouts.push(previousCallout);
     }
-  });
+  }
 
   const below = drawCallouts(callouts, {
     top: height,

@@ -8,6 +8,8 @@ const LINE_OFFSET = 9;
 const TICK_HALF_LENGTH = 3.5;
 const TEXT_GAP = 4;
 const DIGIT_HEIGHT = 9;
+const CHAIN_FONT_SIZE = 10;
+const CHAIN_HEIGHT = 18;
 
 /** The space that one dimension line and its text take beside the frame. */
 export const DIMENSION_MARGIN = LINE_OFFSET + TEXT_GAP + DIGIT_HEIGHT + 2;
@@ -26,6 +28,10 @@ function createLabel(lengthMm: number, x: number, y: number, isVertical: boolean
   };
 }
 
+function createLine(data: string): Shape {
+  return { kind: 'path', data, stroke: 'dimension', strokeWidth: 1 };
+}
+
 function traceHorizontalDimension(left: number, right: number, y: number): string {
   const ticks = [left, right].map((x) =>
     traceLine([x, y - TICK_HALF_LENGTH], [x, y + TICK_HALF_LENGTH]),
@@ -40,10 +46,31 @@ function traceVerticalDimension(top: number, bottom: number, x: number): string 
   return traceLine([x, top], [x, bottom]) + ticks.join('');
 }
 
+/** The space that the dimensions take above the frame. */
+export function getTopMargin({ transomMullionsMm }: Elevation): number {
+  return DIMENSION_MARGIN + (transomMullionsMm.length > 0 ? CHAIN_HEIGHT : 0);
+}
+
+/** The distances between the frame's edges and the mullions' centres, labelled where they fit. */
+function drawMullionChain({ widthMm, transomMullionsMm }: Elevation, frame: Box): Shape[] {
+  const scale = getWidth(frame) / widthMm;
+  const y = frame.top - LINE_OFFSET;
+  return [...transomMullionsMm, widthMm].flatMap((endMm, index): Shape[] => {
+    const startMm = transomMullionsMm[index - 1] ?? 0;
+    const left = frame.left + startMm * scale;
+    const right = frame.left + endMm * scale;
+    const line = createLine(traceHorizontalDimension(left, right, y));
+    const label = createLabel(endMm - startMm, (left + right) / 2, y - TEXT_GAP, false);
+    const fits = estimateTextWidth(label.text, CHAIN_FONT_SIZE) < right - left;
+    return fits ? [line, { ...label, fontSize: CHAIN_FONT_SIZE, isBold: false }] : [line];
+  });
+}
+
 /** The width above `frame`, the height to its right, and the transom split to its left. */
 export function drawDimensions(elevation: Elevation, frame: Box): Shape[] {
   const { widthMm, heightMm, transomSplitMm } = elevation;
-  const topY = frame.top - LINE_OFFSET;
+  const hasMullions = elevation.transomMullionsMm.length > 0;
+  const topY = frame.top - LINE_OFFSET - (hasMullions ? CHAIN_HEIGHT : 0);
   const rightX = frame.right + LINE_OFFSET;
   const lines = [
     traceHorizontalDimension(frame.left, frame.right, topY),
@@ -62,5 +89,6 @@ export function drawDimensions(elevation: Elevation, frame: Box): Shape[] {
     lines.push(traceVerticalDimension(frame.bottom - splitHeight, frame.bottom, leftX));
     labels.push(createLabel(transomSplitMm, leftX - TEXT_GAP, labelY, true));
   }
-  return [{ kind: 'path', data: lines.join(''), stroke: 'dimension', strokeWidth: 1 }, ...labels];
+  const chain = hasMullions ? drawMullionChain(elevation, frame) : [];
+  return [createLine(lines.join('')), ...labels, ...chain];
 }

@@ -1,6 +1,6 @@
 import type { Elevation } from '../api/records';
 import { MAX_PANELS_PER_MODEL } from '../limits';
-import { DIMENSION_MARGIN, drawDimensions } from './dimensions';
+import { DIMENSION_MARGIN, drawDimensions, getTopMargin } from './dimensions';
 import { clamp, createCenteredBox, traceBox } from './geometry';
 import { layOutJoinery } from './joinery';
 import { traceLeafSymbols } from './leaves';
@@ -12,17 +12,22 @@ export interface ElevationOptions extends Size {
 
 /** Leaves room for the outline's stroke. */
 const EDGE_MARGIN = 1;
-/** The least space around the frame's centre in which a dimension's text is not clipped. */
+/** Below this many pixels per millimetre, handles and hinges would only blur the outline. */
+const MIN_HARDWARE_SCALE = 0.022;
+/** In a smaller drawing, the text of the dimensions would be clipped. */
 const MIN_DIMENSIONED_SIZE = 80;
 
 /** Drops what cannot be drawn, such as a transom above a height that is still being typed. */
 function normalizeElevation(elevation: Elevation): Elevation {
-  const { transomSplitMm, heightMm, leafCount } = elevation;
+  const { transomSplitMm, widthMm, heightMm, leafCount } = elevation;
   const hasTransom = transomSplitMm !== null && transomSplitMm > 0 && transomSplitMm < heightMm;
   return {
     ...elevation,
     leafCount: clamp(Math.floor(leafCount) || 1, 1, MAX_PANELS_PER_MODEL),
     transomSplitMm: hasTransom ? transomSplitMm : null,
+    transomMullionsMm: elevation.transomMullionsMm
+      .filter((positionMm) => hasTransom && positionMm > 0 && positionMm < widthMm)
+      .sort((first, second) => first - second),
   };
 }
 
@@ -39,17 +44,18 @@ export function drawElevation(input: Elevation, options: ElevationOptions): Draw
   const elevation = normalizeElevation(input);
   const hasDimensions =
     options.showDimensions === true && Math.min(width, height) >= MIN_DIMENSIONED_SIZE;
-  const margin = hasDimensions ? DIMENSION_MARGIN : EDGE_MARGIN;
+  const sideMargin = hasDimensions ? DIMENSION_MARGIN : EDGE_MARGIN;
+  const topMargin = hasDimensions ? getTopMargin(elevation) : EDGE_MARGIN;
   const scale = Math.min(
-    (width - 2 * margin) / elevation.widthMm,
-    (height - margin - EDGE_MARGIN) / elevation.heightMm,
+    (width - 2 * sideMargin) / elevation.widthMm,
+    (height - topMargin - EDGE_MARGIN) / elevation.heightMm,
   );
   if (![elevation.widthMm, elevation.heightMm, scale].every(isPositiveSize)) {
     return { width, height, shapes: [] };
   }
 
   const frame = createCenteredBox(
-    [width / 2, (height + margin - EDGE_MARGIN) / 2],
+    [width / 2, (height + topMargin - EDGE_MARGIN) / 2],
     elevation.widthMm * scale,
     elevation.heightMm * scale,
   );
@@ -76,7 +82,7 @@ export function drawElevation(input: Elevation, options: ElevationOptions): Draw
       dashLengths: dashLengths.map((length) => length * strokeWidth),
     },
     { kind: 'path', data: arrows.join(''), stroke: 'outline', strokeWidth: strokeWidth * 1.25 },
-    { kind: 'path', data: hardware.join(''), fill: 'outline' },
+    { kind: 'path', data: scale < MIN_HARDWARE_SCALE ? '' : hardware.join(''), fill: 'outline' },
   ];
   return {
     width,

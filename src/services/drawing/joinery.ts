@@ -61,8 +61,7 @@ function layOutTransom(box: Box, mullionsMm: number[], scale: number): Joinery {
   const inner = insetBox(box, getFaceWidth(FRAME_FACE_MM, scale));
   const positions = mullionsMm
     .map((positionMm) => box.left + positionMm * scale)
-    .filter((x) => x > inner.left && x < inner.right)
-    .sort((first, second) => first - second);
+    .filter((x) => x > inner.left && x < inner.right);
   return {
     joints: traceMitredFrame(box, inner),
     panes: splitIntoColumns(inner, positions, getFaceWidth(MULLION_FACE_MM, scale)),

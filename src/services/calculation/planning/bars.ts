@@ -24,10 +24,9 @@ export function calculateOffcutMm(pieces: readonly PlannedPiece[], stock: StockS
   return Math.max(stock.stockLengthMm - stock.endTrimMm - usedMm, 0);
 }
 
-/** The pieces' share of the stock, to `fractionDigits` decimals. 0 without bars. */
+/** The pieces' share of the stock, to one decimal. 0 without bars. */
 export function calculateYieldPct(
   patterns: readonly { pieces: readonly PlannedPiece[]; stockLengthMm: number; barCount: number }[],
-  fractionDigits = 1,
 ): number {
   let piecesMm = 0;
   let stockMm = 0;
@@ -35,7 +34,7 @@ export function calculateYieldPct(
     piecesMm += sumLengthsMm(pieces) * barCount;
     stockMm += stockLengthMm * barCount;
   }
-  return stockMm === 0 ? 0 : roundHalfUp(new Fraction(piecesMm * 100, stockMm), fractionDigits);
+  return stockMm === 0 ? 0 : roundHalfUp(new Fraction(piecesMm * 100, stockMm), 1);
 }
 
 export function getBarYieldPct(group: BarGroup<PlannedPiece>): number {

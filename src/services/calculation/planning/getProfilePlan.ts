@@ -2,7 +2,7 @@ import type { CutPlanInput, PlannedPiece, ProfileSnapshot } from '../../api/reco
 import type { BarPiece } from '../../drawing';
 import { calculateYieldPct, isBarCut, isSameStock } from './bars';
 import { addToTally, comparePieces, matchesTally, type PieceTally } from './pieces';
-import { type MarkedIndexes, readStoredBars, type StoredBars } from './readStoredBars';
+import { listPlans, type MarkedIndexes, readStoredBars, type StoredBars } from './readStoredBars';
 import { subtractCutPieces } from './subtractCutPieces';
 import type { BarGroup, CountedPiece, ProfileDemand, ProfilePlan, StockSettings } from './types';
 
@@ -15,6 +15,9 @@ export interface ProfileSource {
   /** Gives a stored piece its door's present label and index. */
   labelPiece: <TPiece extends PlannedPiece>(piece: TPiece) => TPiece & BarPiece;
 }
+
+/** Bounds the work of looking through superseded plans. */
+const MAX_RESTORABLE_PLAN_COUNT = 3;
 
 function tallyBars(groups: readonly BarGroup<PlannedPiece>[], isCut: boolean): PieceTally {
   const tally: PieceTally = new Map();
@@ -45,15 +48,28 @@ function coversExactly(stored: StoredBars, pieces: CountedPiece[], stock: StockS
   return matchesTally(pieces, tally) && !hasNumberClash(stored.barGroups);
 }
 
+function findRestorableRecords(
+  source: ProfileSource,
+  pieces: CountedPiece[],
+): CutPlanInput[] | null {
+  for (const plan of listPlans(source.records).slice(1, 1 + MAX_RESTORABLE_PLAN_COUNT)) {
+    const stored = readStoredBars(plan, source.records, source.markedIndexes);
+    if (coversExactly(stored, pieces, source.stock)) return stored.currentRecords;
+  }
+  return null;
+}
+
 function getFirstBarIndex(group: BarGroup): number {
   return group.bars[0]?.barIndex ?? 0;
 }
 
 export function getProfilePlan(source: ProfileSource): ProfilePlan {
   const { demand, profile, stock, labelPiece } = source;
-  const stored = readStoredBars(source.records, source.markedIndexes);
+  const [currentPlan] = listPlans(source.records);
+  const stored = readStoredBars(currentPlan, source.records, source.markedIndexes);
   const balance = subtractCutPieces(demand.pieces, tallyBars(stored.barGroups, true));
   const isCurrentPlanValid = coversExactly(stored, balance.remainingPieces, stock);
+  const isUpToDate = isCurrentPlanValid || balance.remainingPieces.length === 0;
 
   const barGroups = stored.barGroups
     .map((group) => ({
@@ -74,8 +90,9 @@ export function getProfilePlan(source: ProfileSource): ProfilePlan {
     color: demand.color,
     profile,
     stock,
-    isUpToDate: isCurrentPlanValid || balance.remainingPieces.length === 0,
-    sequence: stored.currentPlan?.sequence ?? 0,
+    isUpToDate,
+    sequence: currentPlan?.sequence ?? 0,
+    restorableRecords: isUpToDate ? null : findRestorableRecords(source, balance.remainingPieces),
     requiredPieces: demand.pieces,
     remainingPieces: balance.remainingPieces,
     barGroups,
@@ -91,7 +108,7 @@ export function getProfilePlan(source: ProfileSource): ProfilePlan {
     isOptimal:
       isCurrentPlanValid &&
       bars.length > 0 &&
-      bars.length === stored.currentPlan?.lowerBoundBarCount &&
+      bars.length === currentPlan?.lowerBoundBarCount &&
       balance.surplusPieces.length === 0 &&
       barGroups.every((group) => isSameStock(group, stock)),
   };

@@ -13,29 +13,47 @@ export interface PlanningOptions extends CuttingOptions {
   createdAt: string;
 }
 
-async function planProfile(plan: ProfilePlan, options: PlanningOptions): Promise<CutPlanInput[]> {
-  const { profileId, color, stock, remainingPieces } = plan;
-  const { projectId, createdAt, signal } = options;
-  const result = await optimizeCutsCached(remainingPieces, stock, options);
-  const { patterns, unplacedPieces } = assignPieces(result.patterns, remainingPieces);
+type Arrangement = Pick<CutPlanInput, 'bars' | 'oversizePieces'>;
 
-  // The cutter may hold the current plan on paper, so a valid one gives way only to a better one.
+/**
+ * The cutter may hold a plan on paper. So an earlier plan that fits again is restored, and a plan
+ * that is up to date gives way only to one with fewer bars. Returns null when it stands.
+ */
+async function arrangePieces(
+  plan: ProfilePlan,
+  options: CuttingOptions,
+): Promise<Arrangement | null> {
+  if (plan.restorableRecords) {
+    const bars = plan.restorableRecords.flatMap((record) => record.bars);
+    return {
+      bars: bars.sort((first, second) => first.firstBarIndex - second.firstBarIndex),
+      oversizePieces: plan.restorableRecords.flatMap((record) => record.oversizePieces),
+    };
+  }
+  const result = await optimizeCutsCached(plan.remainingPieces, plan.stock, options);
+  const { patterns, unplacedPieces } = assignPieces(result.patterns, plan.remainingPieces);
   const newBarCount = patterns.reduce((count, pattern) => count + pattern.barCount, 0);
-  if (plan.isUpToDate && newBarCount >= plan.barCount - plan.cutBarCount) return [];
+  if (plan.isUpToDate && newBarCount >= plan.barCount - plan.cutBarCount) return null;
+  return { bars: numberBars(plan, patterns), oversizePieces: unplacedPieces };
+}
 
+async function planProfile(plan: ProfilePlan, options: PlanningOptions): Promise<CutPlanInput[]> {
+  const arrangement = await arrangePieces(plan, options);
+  if (!arrangement) return [];
+
+  const { profileId, color, stock } = plan;
+  const { projectId, createdAt, signal } = options;
   // The bound is for the whole job, so that it still holds after a mark is undone.
   const { lowerBoundBarCount } = await optimizeCutsCached(plan.requiredPieces, stock, { signal });
-  const bars = numberBars(plan, patterns);
   return createPlanRecords({
     projectId,
     profileId,
     color,
     sequence: plan.sequence + 1,
     ...stock,
-    bars,
-    oversizePieces: unplacedPieces,
+    ...arrangement,
     lowerBoundBarCount,
-    yieldPct: calculateYieldPct(bars.map((pattern) => ({ ...pattern, ...stock }))),
+    yieldPct: calculateYieldPct(arrangement.bars.map((pattern) => ({ ...pattern, ...stock }))),
     createdAt,
   });
 }

@@ -20,8 +20,8 @@ interface OpenGroup {
   barsByIndex: Map<number, PlannedBar>;
 }
 
-function compareRecords(first: CutPlanInput, second: CutPlanInput): number {
-  return first.sequence - second.sequence || compareText(first.id, second.id);
+function compareNewestFirst(first: CutPlanInput, second: CutPlanInput): number {
+  return second.sequence - first.sequence || compareText(second.id, first.id);
 }
 
 function getPatternKey(record: CutPlanInput, pattern: BarPattern): string {
@@ -37,17 +37,22 @@ function closeGroup(key: string, group: OpenGroup): BarGroup<PlannedPiece> {
   return { key, stockLengthMm, kerfMm, endTrimMm, pieces, offcutMm, bars };
 }
 
+/** The first record of each stored plan, the current one first. */
+export function listPlans(records: readonly CutPlanInput[]): CutPlanInput[] {
+  return records.filter((record) => record.continuesPlanId === null).sort(compareNewestFirst);
+}
+
 /**
- * Reads the bars out of all the stored plans of one profile and color. Bars with the same index,
- * stock and pieces are one physical bar, whichever plans hold them. So a mark carries over to
- * later plans, and two devices that mark one bar on different plans cut it once.
+ * Reads `currentPlan`'s bars and the cut bars of all `records` of one profile and color.
+ * Bars with the same index, stock and pieces are one physical bar, whichever plans hold them. So a
+ * mark carries over to later plans, and two devices that mark one bar on different plans cut it once.
  */
 export function readStoredBars(
+  currentPlan: CutPlanInput | undefined,
   records: readonly CutPlanInput[],
   markedIndexes: MarkedIndexes,
 ): StoredBars {
-  const newestFirst = [...records].sort(compareRecords).reverse();
-  const currentPlan = newestFirst.find((record) => record.continuesPlanId === null);
+  const newestFirst = [...records].sort(compareNewestFirst);
   const isCurrent = (record: CutPlanInput): boolean =>
     (record.continuesPlanId ?? record.id) === currentPlan?.id;
   const currentRecords = newestFirst.filter(isCurrent);

@@ -78,6 +78,8 @@ export interface ProfilePlan {
   isUpToDate: boolean;
   /** The `sequence` of the current stored plan, or 0 without one. */
   sequence: number;
+  /** A superseded plan that fits again, as after an edit is undone. Null while up to date. */
+  restorableRecords: CutPlanInput[] | null;
   requiredPieces: CountedPiece[];
   /** Required and not yet cut, oversize pieces included. */
   remainingPieces: CountedPiece[];
