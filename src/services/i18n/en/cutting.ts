@@ -1,3 +1,71 @@
 import type { cutting as vietnamese } from '../vi/cutting';
 
-export const cutting: typeof vietnamese = {};
+export const cutting: typeof vietnamese = {
+  title: 'Cutting plan',
+  subtitle: '{{project}} · kerf {{kerfMm}} mm',
+  rerun: 'Re-run',
+  rerunImproved: 'Planned again with fewer bars',
+  rerunUnchanged: 'No plan with fewer bars was found. This one stands.',
+  sendToCutter: 'Send to the cutter',
+  profiles: 'Profile and color',
+  deletedProfile: 'Deleted profile',
+  show: 'Show',
+  empty: {
+    title: 'Nothing to cut yet',
+    message: 'Add a door to see how to cut each bar with the least waste.',
+    action: 'Add door',
+  },
+  planning: {
+    title: 'Arranging the pieces on bars…',
+    failedTitle: 'Could not save the cutting plan',
+    refused: 'The server did not accept this plan. The bars already cut are kept.',
+  },
+  staleLengths: {
+    message_one: 'Formulas changed: the cut sizes of {{count}} door are out of date.',
+    message_other: 'Formulas changed: the cut sizes of {{count}} doors are out of date.',
+    action: 'Recalculate',
+  },
+  summary: {
+    stock: '{{lengthMm}} mm bars',
+    endTrim: 'end trim {{lengthMm}} mm',
+    optimal: 'Fewest bars possible',
+    bars_one: 'bar',
+    bars_other: 'bars',
+    yield: 'yield',
+    offcut: 'offcut',
+    cutProgress: '{{cutCount}} of {{barCount}} cut',
+  },
+  bar: {
+    title_one: 'Bar {{numbers}}',
+    title_other: 'Bars {{numbers}}',
+    cut: 'Cut',
+    offcut: 'Offcut {{offcutMm}} mm',
+    offcutLabel: 'Offcut',
+    cutCount: '{{cutCount}} cut · {{uncutCount}} to go',
+    markLabel: '{{bars}} cut',
+    markOne: 'Mark one more as cut',
+    unmarkOne: 'Unmark one',
+    mark_one: 'Mark as cut',
+    mark_other: 'Mark {{count}} bars as cut',
+    unmark: 'Mark as not cut',
+    marked: '{{bars}}: cut',
+    unmarked: '{{bars}}: not cut',
+    chooseCut: 'Tap the numbers of the bars you cut',
+  },
+  oversize: {
+    message: 'Longer than the {{profile}} bar ({{lengthMm}} mm), so it is not in the plan',
+    trimmedMessage:
+      'Longer than the trimmed {{profile}} bar ({{lengthMm}} mm), so it is not in the plan',
+    elsewhere_one: '{{profile}} has {{count}} piece longer than the bar',
+    elsewhere_other: '{{profile}} has {{count}} pieces longer than the bar',
+  },
+  surplus: {
+    title: 'Already cut, no longer needed',
+    elsewhere_one: '{{profile}} has {{count}} cut piece to review',
+    elsewhere_other: '{{profile}} has {{count}} cut pieces to review',
+  },
+  reassigned: {
+    title: 'Already cut, now for another door',
+    target: 'Use for {{door}} · {{part}}',
+  },
+};
