@@ -1,3 +1,39 @@
 import type { errors as vietnamese } from '../vi/errors';
 
-export const errors: typeof vietnamese = {};
+export const errors: typeof vietnamese = {
+  network: 'No connection. Check your network and try again.',
+  timeout: 'The server took too long to answer. Try again.',
+  unknown: 'Something went wrong. Try again.',
+  storage_failed:
+    "Not saved: the phone's storage is full or failing. Free some space and try again.",
+  server_error: 'The server has a problem. Try again in a few minutes.',
+  mail_unavailable: 'Email cannot be sent right now. Try again in a few minutes.',
+  throttled: 'Too many attempts. Wait a while and try again.',
+  parse_error: 'The server could not read the request. Update the app.',
+  not_found: 'This item, or one that it uses, no longer exists.',
+  validation_error: 'A value is not valid. Check it and save again.',
+  not_authenticated: 'Sign in to continue.',
+  invalid_token: 'Your session has ended. Sign in again.',
+  invalid_credentials: 'The email or password is wrong.',
+  email_taken: 'This email already has an account. Sign in instead.',
+  wrong_password: 'The password is wrong.',
+  invalid_reset_code: 'The code is wrong or has expired. Check it, or ask for a new one.',
+  confirmation_required:
+    "Deleting the owner's account also deletes the workshop. Confirm that first.",
+  no_workshop: 'You do not belong to a workshop. Create or join one.',
+  already_member: 'You already belong to a workshop. Leave it first.',
+  invalid_invite_code: 'This invite code is wrong. Ask the owner for the current one.',
+  owner_required: "Only the workshop's owner can do this.",
+  owner_cannot_leave: 'Transfer ownership to another member first.',
+  in_use: 'This item is in use and cannot be deleted. You can make it inactive instead.',
+  deleted: 'This item has been deleted. Restore it to keep your change.',
+  invalid_image: 'This file is not a JPEG, PNG or WebP picture. Choose another.',
+  image_too_large: 'The picture is over 5 MB or 25 megapixels. Choose a smaller one.',
+  request_too_large: 'The data is over the 5 MB limit for one request.',
+  door_limit: 'A project holds at most 2,000 door lines. Split it into another project.',
+  piece_limit: 'A project holds at most 200,000 pieces. Split it into another project.',
+  rule_limit: 'A model holds at most 200 rules.',
+  formula_too_long: 'A formula holds at most 500 characters.',
+  formula_too_deep: 'A formula holds at most 32 levels of parentheses.',
+  amount_limit: 'An amount cannot exceed 1,000,000,000,000,000 ₫.',
+};

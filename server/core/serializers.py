@@ -1,0 +1,46 @@
+from collections.abc import Hashable, Iterable
+from functools import cache
+from typing import Any
+
+from rest_framework import serializers
+
+
+@cache
+def to_camel_case(name: str) -> str:
+    first_word, *other_words = name.split("_")
+    return first_word + "".join(word.capitalize() for word in other_words)
+
+
+class ApiSerializer(serializers.Serializer[Any]):
+    # Fields are declared and validated in snake_case, and appear in JSON in camelCase.
+    # This is a comment because subclasses would inherit a docstring as their OpenAPI description.
+
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        fields = {}
+        for name, field in super().get_fields().items():
+            json_name = to_camel_case(name)
+            if field.source is None and json_name != name:
+                field.source = name
+            fields[json_name] = field
+        return fields
+
+    @classmethod
+    def parse(cls, data: Any) -> dict[str, Any]:
+        """Return the validated values of `data`, or raise `ValidationError`."""
+        serializer = cls(data=data)
+        serializer.is_valid(raise_exception=True)
+        return dict(serializer.validated_data)
+
+
+def check_unique(values: Iterable[Hashable], *, field: str) -> None:
+    seen_values = set()
+    for value in values:
+        if value in seen_values:
+            raise serializers.ValidationError({field: f"{value} appears twice."}, code="duplicate")
+        seen_values.add(value)
+
+
+def check_ordered(minimum: int, maximum: int, *, field: str) -> None:
+    if minimum > maximum:
+        message = f"The maximum {maximum} is below the minimum {minimum}."
+        raise serializers.ValidationError({field: message}, code="min_value")
