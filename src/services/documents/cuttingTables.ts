@@ -8,22 +8,33 @@ import {
   createCheckBox,
   createColumns,
   createDrawing,
-  createPairs,
+  createFigure,
   createSpacer,
   createStack,
   createText,
   layOutTable,
+  splitIntoPairs,
   type Table,
 } from './layout';
 import { formatAngles, formatWeight, joinDetails, type Locale } from './locale';
 import type { CuttingRow, CuttingTable } from './types';
 
-function createPieceLine(piece: CountedPiece): Box {
-  return createColumns([
-    { content: createText(`${piece.lengthMm} ×${piece.pieceCount}`, 'strong'), widthPx: 68 },
-    { content: createText(formatAngles(piece), 'muted'), widthPx: 58 },
-    { content: createText(joinDetails([piece.doorLabel, piece.partName]), 'muted') },
-  ]);
+/** Lists two pieces side by side. */
+function createPieceRow(pieces: readonly (CountedPiece | undefined)[]): Box {
+  return createColumns(
+    pieces.flatMap((piece) => [
+      {
+        content: createFigure(piece ? `${piece.lengthMm} ×${piece.pieceCount}` : '', 'strong'),
+        widthPx: 62,
+      },
+      {
+        content: createText(
+          piece ? joinDetails([formatAngles(piece), piece.doorLabel, piece.partName]) : '',
+          'muted',
+        ),
+      },
+    ]),
+  );
 }
 
 /** The list under the diagram gives every piece in full, however short it is drawn. */
@@ -34,7 +45,7 @@ function createBarCell(row: CuttingRow): Box {
     createSpacer(3),
     createDrawing((width) => drawBar(row, { width })),
     createSpacer(3),
-    ...createPairs([...tally.values()].map(createPieceLine), 6),
+    ...splitIntoPairs([...tally.values()]).map(createPieceRow),
   ]);
 }
 
@@ -62,7 +73,7 @@ export function layOutCuttingTable(table: CuttingTable, locale: Locale): (Box | 
     columns: [
       {
         title: t('documents.cutting.barNumber'),
-        widthPx: 66,
+        widthPx: 72,
         getCell: ({ barNumbers, barCount, isCut }) =>
           createStack([
             createText(barNumbers, barCount > 1 ? 'body' : 'length'),
@@ -73,11 +84,11 @@ export function layOutCuttingTable(table: CuttingTable, locale: Locale): (Box | 
       { title: t('documents.cutting.pieces'), getCell: createBarCell },
       {
         title: t('documents.cutting.offcut'),
-        widthPx: 66,
+        widthPx: 50,
         align: 'right',
         getCell: (row) =>
           createStack([
-            createText(String(row.offcutMm), 'strong'),
+            createFigure(row.offcutMm, 'strong'),
             createSpacer(4),
             createCheckBox(row.isCut),
           ]),

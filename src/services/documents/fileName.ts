@@ -4,7 +4,7 @@ import { normalizeSearchText } from '../../utils';
 const MAX_PROJECT_NAME_LENGTH = 60;
 
 /** Keeps ASCII letters and digits only, which every file system, chat app and printer accepts. */
-function toSlug(text: string): string {
+export function toSlug(text: string): string {
   return normalizeSearchText(text).replace(/[^a-z0-9]+/g, '-');
 }
 

@@ -1,7 +1,14 @@
 import { formatDecimal, formatInteger } from '../../utils';
 import type { QuoteLine } from '../api/records';
 import { drawElevation } from '../drawing';
-import { createDrawing, createStack, createText, layOutTable, type Table } from './layout';
+import {
+  createDrawing,
+  createFigure,
+  createStack,
+  createText,
+  layOutTable,
+  type Table,
+} from './layout';
 import { formatSize, joinDetails, type Locale } from './locale';
 
 const PICTURE_HEIGHT_PX = 72;
@@ -49,14 +56,15 @@ export function layOutQuoteLines(lines: readonly QuoteLine[], { t, language }: L
           createStack([
             createText(joinDetails([line.label, line.modelName]), 'strong'),
             createText(joinDetails([line.systemName, line.color]), 'muted'),
-            createText(joinDetails([...line.glassNames, line.accessorySetName]), 'muted'),
+            createText(joinDetails(line.glassNames), 'muted'),
+            createText(line.accessorySetName ?? '', 'muted'),
           ]),
       },
       {
         title: t('documents.quote.size'),
         widthPx: 92,
         align: 'right',
-        getCell: ({ line }) => formatSize(line.elevation),
+        getCell: ({ line }) => createFigure(formatSize(line.elevation)),
       },
       {
         title: t('documents.quote.quantity'),
@@ -64,19 +72,23 @@ export function layOutQuoteLines(lines: readonly QuoteLine[], { t, language }: L
         align: 'right',
         getCell: ({ line }) => line.qty,
       },
-      { title: 'm²', widthPx: getWidthPx('area', 4), align: 'right', getCell: (row) => row.area },
+      {
+        title: 'm²',
+        widthPx: getWidthPx('area', 4),
+        align: 'right',
+        getCell: (row) => createFigure(row.area),
+      },
       {
         title: t('documents.quote.unitPrice'),
         widthPx: getWidthPx('unitPrice', 9),
         align: 'right',
-        getCell: (row) => row.unitPrice,
+        getCell: (row) => createFigure(row.unitPrice),
       },
       {
         title: t('documents.quote.amount'),
         widthPx: getWidthPx('amount', 11),
         align: 'right',
-        style: 'strong',
-        getCell: (row) => row.amount,
+        getCell: (row) => createFigure(row.amount, 'strong'),
       },
     ],
   });

@@ -3,6 +3,7 @@ import type { QuoteContent } from '../api/records';
 import {
   type Box,
   createColumns,
+  createFigure,
   createParagraphs,
   createRule,
   createSpacer,
@@ -19,7 +20,7 @@ import { listQuoteTotalRows } from './quoteTotalRows';
 import type { DocumentHeading, QuoteInput } from './types';
 
 const COLUMN_GAP_PX = 24;
-const TOTALS_WIDTH_PX = 380;
+const TOTALS_WIDTH_PX = 340;
 const SIGNATURE_HEIGHT_PX = 56;
 /** Content taller than this is left free to continue on the next page. */
 const MAX_UNBROKEN_HEIGHT_PX = 320;
@@ -64,7 +65,11 @@ function createTotals(content: QuoteContent, locale: Locale): Box[] {
       createSpacer(6),
       createColumns([
         { content: createText(label, style) },
-        { content: createText(formatMoney(amount, language), style), widthPx: 210, align: 'right' },
+        {
+          content: createFigure(formatMoney(amount, language), style),
+          widthPx: 150,
+          align: 'right',
+        },
       ]),
     ]);
   const words = t('documents.quote.inWords', { words: formatAmountInWords(content.total) });

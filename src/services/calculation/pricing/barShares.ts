@@ -20,6 +20,9 @@ interface BarDemand {
   pieces: PieceGroup[];
 }
 
+/** Keyed by `getBarKey`. */
+export type BarDemands = ReadonlyMap<string, BarDemand>;
+
 function getStock({ snapshot }: PriceableDoor, { stockLengthMm }: ProfileSnapshot): StockSettings {
   return { stockLengthMm, kerfMm: snapshot.kerfMm, endTrimMm: snapshot.endTrimMm };
 }
@@ -61,7 +64,7 @@ function collectDemand(
 function collectDemands(
   doors: readonly PriceableDoor[],
   projectDoors: readonly PriceableDoor[],
-): Map<string, BarDemand> {
+): BarDemands {
   const demands = new Map<string, BarDemand>();
   for (const door of doors) {
     for (const profile of door.snapshot.profiles) {
@@ -77,16 +80,14 @@ function getUsedLengthMm({ pieces, stock }: BarDemand): number {
   return pieces.reduce((sum, piece) => sum + (piece.lengthMm + stock.kerfMm) * piece.pieceCount, 0);
 }
 
-export function hasProfilePricedPerBar(door: PriceableDoor): boolean {
-  return door.snapshot.profiles.some((profile) => profile.priceMode === 'perBar');
+/** Empty when nothing is priced per bar. */
+export function collectBarDemands(doors: readonly PriceableDoor[]): BarDemands {
+  return collectDemands(doors, doors);
 }
 
-export async function planBarUsages(
-  doors: readonly PriceableDoor[],
-  signal?: AbortSignal,
-): Promise<BarUsages> {
+export async function planBarUsages(demands: BarDemands, signal?: AbortSignal): Promise<BarUsages> {
   const barUsages = new Map<string, BarUsage>();
-  for (const [key, demand] of collectDemands(doors, doors)) {
+  for (const [key, demand] of demands) {
     const { patterns } = await optimizeCutsCached(demand.pieces, demand.stock, { signal });
     const barCount = patterns.reduce((sum, pattern) => sum + pattern.barCount, 0);
     barUsages.set(key, { barCount, usedLengthMm: getUsedLengthMm(demand) });

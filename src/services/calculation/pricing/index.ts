@@ -1,7 +1,9 @@
 export { calculatePrice, calculateVat, multiplyAmount, sumAmounts } from './amounts';
+export { type BarUsages, collectBarDemands, planBarUsages } from './barShares';
 export { getBilledAreaM2, getLineAreaM2, getOverridePrice } from './billedArea';
+export { isMissingFromCatalog } from './missingPrices';
 export { estimateDoorPrice } from './priceDoor';
-export { priceDoors } from './priceDoors';
+export { priceDoors, priceDoorsWithBarUsages } from './priceDoors';
 export { calculateBarCost } from './profilePrice';
 export { calculateProfit, calculateProfitAfterPurchase } from './profit';
 export { calculateProjectTotals, type ProjectTerms, type ProjectTotals } from './totals';

@@ -1,3 +1,4 @@
+import type { Catalog } from '../catalog';
 import { getProfileLabel } from '../door';
 import type { MissingPrice, PriceableDoor } from './types';
 
@@ -24,4 +25,16 @@ export function findMissingPrices(door: PriceableDoor): MissingPrice[] {
     if (unitPrice === null) missingPrices.push({ kind: 'accessoryPrice', id: accessoryId, name });
   }
   return removeRepeatedPrices(missingPrices);
+}
+
+/** False once the catalog has the value, so that recalculating the door would fill it. */
+export function isMissingFromCatalog({ kind, id }: MissingPrice, catalog: Catalog): boolean {
+  const values = {
+    profilePrice: catalog.profiles[id]?.price,
+    profileWeight:
+      catalog.profiles[id]?.priceMode === 'perKg' ? catalog.profiles[id].kgPerM : undefined,
+    glassPrice: catalog.glassTypes[id]?.pricePerM2,
+    accessoryPrice: catalog.accessories[id]?.unitPrice,
+  };
+  return values[kind] === null;
 }

@@ -1,5 +1,5 @@
 import { discardIfOverLimit, exceedsAmountLimit, multiplyAmount, sumAmounts } from './amounts';
-import { type BarUsages, planBarUsages } from './barShares';
+import { type BarUsages, collectBarDemands, planBarUsages } from './barShares';
 import { removeRepeatedPrices } from './missingPrices';
 import { priceDoor } from './priceDoor';
 import type { PriceableDoor, PricedDoors, PricedLine } from './types';
@@ -40,5 +40,6 @@ export async function priceDoors<TDoor extends PriceableDoor>(
   input: PriceDoorsInput<TDoor>,
   options: { signal?: AbortSignal } = {},
 ): Promise<PricedDoors<TDoor>> {
-  return priceDoorsWithBarUsages(input, await planBarUsages(input.doors, options.signal));
+  const barUsages = await planBarUsages(collectBarDemands(input.doors), options.signal);
+  return priceDoorsWithBarUsages(input, barUsages);
 }

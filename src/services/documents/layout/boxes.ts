@@ -31,6 +31,12 @@ export function createText(text: string, style: TextStyle = 'body'): Box {
   });
 }
 
+/** A number, size, angle or column title. It never wraps, so it needs no measuring. */
+export function createFigure(figure: string | number, style: TextStyle = 'body'): Box {
+  const html = markup`<div class="${style} figure">${figure}</div>`;
+  return () => ({ html, heightPx: TEXT_STYLES[style].lineHeightPx });
+}
+
 /** One box for each line that the user typed, so that a long text can continue on the next page. */
 export function createParagraphs(text: string, style: TextStyle = 'body'): Box[] {
   return text
@@ -112,14 +118,7 @@ export function createColumns(
   };
 }
 
-/** Lays `boxes` out two to a row, reading across. */
-export function createPairs(boxes: readonly Box[], gapPx: number): Box[] {
-  const rows: Box[] = [];
-  for (let index = 0; index < boxes.length; index += 2) {
-    const pair = [boxes[index], boxes[index + 1]].map((box) => ({
-      content: box ?? createSpacer(0),
-    }));
-    rows.push(createColumns(pair, { gapPx, alignItems: 'center' }));
-  }
-  return rows;
+/** Groups `items` in twos, for content that is printed two to a row. */
+export function splitIntoPairs<TItem>(items: readonly TItem[]): [TItem, TItem | undefined][] {
+  return items.flatMap((item, index) => (index % 2 === 0 ? [[item, items[index + 1]]] : []));
 }

@@ -16,9 +16,8 @@ function renderValue(value: HtmlValue): string {
 /** A template tag that escapes every interpolated string. */
 export function markup(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
   let result = literals[0] ?? '';
-  values.forEach((value, index) => {
-    result += renderValue(value) + (literals[index + 1] ?? '');
-  });
+  let index = 1;
+  for (const value of values) result += renderValue(value) + literals[index++];
   return { markup: result };
 }
 

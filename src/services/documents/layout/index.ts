@@ -3,13 +3,14 @@ export {
   createCheckBox,
   createColumns,
   createDrawing,
+  createFigure,
   createImage,
-  createPairs,
   createParagraphs,
   createRule,
   createSpacer,
   createStack,
   createText,
+  splitIntoPairs,
 } from './boxes';
 export { renderPages, type Section } from './renderPages';
 export { PAGE_WIDTH_PX, type TextStyle } from './styles';

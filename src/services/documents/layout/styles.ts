@@ -21,7 +21,8 @@ const DANGER_COLOR = '#B42318';
 
 export const TEXT_STYLES = {
   display: { sizePx: 32, lineHeightPx: 40, weight: 700, color: TEXT_COLOR },
-  title: { sizePx: 21, lineHeightPx: 28, weight: 700, color: ACCENT_COLOR },
+  // A shorter line lets stacked diacritics spill onto the previous page.
+  title: { sizePx: 21, lineHeightPx: 34, weight: 700, color: ACCENT_COLOR },
   total: { sizePx: 17, lineHeightPx: 24, weight: 700, color: TEXT_COLOR },
   heading: { sizePx: 15, lineHeightPx: 21, weight: 700, color: TEXT_COLOR },
   lead: { sizePx: 15, lineHeightPx: 21, weight: 400, color: TEXT_COLOR },
@@ -63,11 +64,13 @@ th, td {
 th { border-bottom-color: ${TEXT_COLOR}; vertical-align: bottom; }
 .columns { display: flex; }
 .columns > * { flex: none; }
+.figure { white-space: nowrap; }
 .left { text-align: left; }
 .center { text-align: center; }
 .right { text-align: right; }
 .right > .checkBox { margin-left: auto; }
 .checkBox { width: ${CHECK_BOX_SIZE_PX}px; height: ${CHECK_BOX_SIZE_PX}px; border: 1px solid ${TEXT_COLOR}; }
+.center > .checkBox { margin: auto; }
 .checked { background: ${TEXT_COLOR}; }
 .accentRule { border-top: 3px solid ${ACCENT_COLOR}; }
 .strongRule { border-top: 1px solid ${TEXT_COLOR}; }

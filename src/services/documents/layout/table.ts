@@ -2,6 +2,7 @@ import {
   type Block,
   type Box,
   type ColumnSize,
+  createFigure,
   createSpacer,
   createText,
   resolveWidths,
@@ -17,7 +18,7 @@ import {
 
 export interface TableColumn<TRow> extends ColumnSize {
   title: string;
-  /** Applies when `getCell` returns text. */
+  /** Applies when `getCell` returns text or a number. */
   style?: TextStyle;
   getCell: (row: TRow, rowIndex: number) => Box | string | number;
 }
@@ -51,14 +52,17 @@ export function layOutTable<TRow>(input: {
   }
 
   const heading = (input.heading ?? createSpacer(0))(PAGE_WIDTH_PX);
-  const titles = layOutRow('th', (column) => createText(column.title, 'label'));
+  const titles = layOutRow('th', (column) => createFigure(column.title, 'label'));
   const widths = columns.map((column) => markup`<col style="width:${column.widthPx}px">`);
   return {
     headHeightPx: heading.heightPx + titles.heightPx,
     rows: input.rows.map((row, rowIndex) =>
       layOutRow('td', (column) => {
         const cell = column.getCell(row, rowIndex);
-        return typeof cell === 'function' ? cell : createText(String(cell), column.style);
+        if (typeof cell === 'function') return cell;
+        return typeof cell === 'number'
+          ? createFigure(cell, column.style)
+          : createText(cell, column.style);
       }),
     ),
     renderRows: (rows) =>

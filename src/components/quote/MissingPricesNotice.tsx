@@ -1,0 +1,49 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCatalog } from '../../hooks/useCatalog';
+import { isMissingFromCatalog, type MissingPrice } from '../../services/calculation/pricing';
+import { Banner } from '../ui';
+
+const MAX_NAME_COUNT = 4;
+
+interface MissingPricesNoticeProps {
+  projectId: string;
+  missingPrices: readonly MissingPrice[];
+}
+
+/** Names the missing values. It leads to their form, or to Recalculate once the catalog has them. */
+export function MissingPricesNotice({
+  projectId,
+  missingPrices,
+}: MissingPricesNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const catalog = useCatalog();
+  if (missingPrices.length === 0) return null;
+
+  const unenteredPrices = missingPrices.filter((item) => isMissingFromCatalog(item, catalog));
+  const isEntered = unenteredPrices.length === 0;
+  const listedPrices = isEntered ? missingPrices : unenteredPrices;
+  const names = listedPrices
+    .slice(0, MAX_NAME_COUNT)
+    .map(({ kind, name }) =>
+      kind === 'profileWeight' ? t('quote.missing.weight', { name }) : name,
+    )
+    .join(', ');
+  const moreCount = listedPrices.length - MAX_NAME_COUNT;
+
+  return (
+    <Banner
+      tone="warning"
+      title={t(isEntered ? 'quote.missing.enteredTitle' : 'quote.missing.title')}
+      message={moreCount > 0 ? t('quote.missing.more', { names, moreCount }) : names}
+      action={{
+        label: t(isEntered ? 'quote.missing.recalculate' : 'quote.missing.enter'),
+        onPress: () =>
+          router.navigate(isEntered ? `/projects/${projectId}/recalculate` : '/library/prices'),
+      }}
+    />
+  );
+}

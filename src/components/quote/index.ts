@@ -1,0 +1,1 @@
+export { MissingPricesNotice } from './MissingPricesNotice';
