@@ -1,5 +1,6 @@
 export { Fraction, getMarkupFactor, getPercentRatio, roundHalfUp, toFraction } from './exact';
 export { formatAmountInWords } from './formatAmountInWords';
+export * from './formatMeasures';
 export { formatDecimal, formatInteger, formatMoney, formatPlainDecimal } from './formatNumber';
 export { normalizeSearchText } from './normalizeSearchText';
 export { parseDecimal, parseLengthMm, parseMoney, parseWholeNumber } from './parseNumber';

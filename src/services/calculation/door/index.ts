@@ -6,7 +6,7 @@ export {
   type CatalogChange,
 } from './catalogChanges';
 export { findModelRecords } from './catalogValues';
-export { getSizeRanges, type SizeRange } from './doorErrors';
+export { findOptionErrors, getSizeRanges, type SizeRange } from './doorErrors';
 export { getModelElevation, getTypicalSize } from './elevation';
 export { evaluateModel, type ModelOutcome } from './evaluateModel';
 export { evaluateLength, type FormulaOutcome, type RuleOutcome } from './evaluateRule';

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatFormulaError } from '../../hooks/useFormatFormulaError';
+import type { DoorError } from '../../services/calculation/door';
+import { MAX_DOOR_QUANTITY } from '../../services/limits';
+
+/** Returns a function that words a door's error, with the name of its field or part. */
+export function useDoorErrorText(): (error: DoorError) => string {
+  const { t } = useTranslation();
+  const formatFormulaError = useFormatFormulaError();
+  const describe = (name: string, message: string): string =>
+    t('doors.form.fieldError', { name, message });
+
+  return (error) => {
+    switch (error.code) {
+      case 'widthOutOfRange':
+        return describe(t('doors.form.widthName'), t('doors.errors.range', error));
+      case 'heightOutOfRange':
+        return describe(t('doors.form.heightName'), t('doors.errors.range', error));
+      case 'parameterOutOfRange':
+        return describe(error.label || error.name, t('doors.errors.range', error));
+      case 'quantityOutOfRange':
+        return t('doors.errors.quantityOutOfRange', { maximum: MAX_DOOR_QUANTITY });
+      case 'formula':
+        return describe(
+          error.partName ?? t('doors.errors.layout'),
+          formatFormulaError(error.error),
+        );
+      case 'missingConstant':
+        return t('doors.errors.missingConstant', { name: error.label || error.name });
+      case 'invalidPart':
+      case 'missingPartRecord':
+        return t(`doors.errors.${error.code}`, { partName: error.partName });
+      case 'unknownColor':
+        return t('doors.errors.unknownColor', { color: error.color });
+      default:
+        return t(`doors.errors.${error.code}`);
+    }
+  };
+}

@@ -1,0 +1,55 @@
+import type { Door, Language } from '../api/records';
+import { findModelRecords, type ModelRecords } from '../calculation/door';
+import { applyModel, createFormValues, type DefaultsContext } from './defaults';
+import { areFormValuesEqual, type DoorDraft } from './draft';
+import { toFormValues, type DoorFormValues } from './formSchema';
+
+export function createDraft(
+  doorId: string,
+  baseRevision: number | null,
+  values: DoorFormValues,
+): DoorDraft {
+  return { version: 1, doorId, baseRevision, initialValues: values, values };
+}
+
+export function createEditDraft(door: Door, language: Language): DoorDraft {
+  return createDraft(door.id, door.revision, toFormValues(door, language));
+}
+
+/** A stored draft of a new door is finished once the project has a door with its id. */
+export function isUnsavedDraft(
+  draft: DoorDraft | null,
+  doors: readonly { id: string }[],
+): draft is DoorDraft {
+  return draft !== null && !doors.some(({ id }) => id === draft.doorId);
+}
+
+interface OpenDraftInput extends DefaultsContext {
+  storedDraft: DoorDraft | null;
+  /** The door to edit, or null for a new one. */
+  door: Door | null;
+  doors: readonly Door[];
+  /** The model of `door`, or the one picked for a new door. */
+  records: ModelRecords;
+  language: Language;
+  createId: () => string;
+}
+
+/** Continues the stored draft if it holds unsaved input, and otherwise starts one. */
+export function openDraft(input: OpenDraftInput): { draft: DoorDraft; isRestored: boolean } {
+  const { storedDraft, door, records } = input;
+  if (door) {
+    const draft = createEditDraft(door, input.language);
+    const isRestored =
+      storedDraft !== null &&
+      findModelRecords(input.catalog, storedDraft.values.modelId) !== null &&
+      !areFormValuesEqual(storedDraft.values, draft.values);
+    return { draft: isRestored ? storedDraft : draft, isRestored };
+  }
+  if (isUnsavedDraft(storedDraft, input.doors)) {
+    const values = applyModel(storedDraft.values, records, input);
+    return { draft: { ...storedDraft, values }, isRestored: true };
+  }
+  const values = createFormValues(records, input);
+  return { draft: createDraft(input.createId(), null, values), isRestored: false };
+}

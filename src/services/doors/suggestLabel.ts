@@ -1,0 +1,37 @@
+import type { DoorSpec, ModelType } from '../api/records';
+import type { Catalog } from '../calculation/catalog';
+
+/** The trade's usual marks: D for cửa đi, S for cửa sổ and V for vách. */
+const LABEL_PREFIXES: Record<ModelType, string> = {
+  swing: 'D',
+  sliding: 'D',
+  window: 'S',
+  fixed: 'V',
+};
+const NUMBERED_LABEL_PATTERN = /^(.*?)(\d{1,6})$/;
+
+type LabelledDoor = Pick<DoorSpec, 'label' | 'modelId'>;
+
+/** Counts up from `label` to the first that no door has: "T2-D09" gives "T2-D10". */
+export function getNextLabel(label: string, doors: readonly LabelledDoor[]): string {
+  const [, prefix = `${label} `, digits = '1'] = NUMBERED_LABEL_PATTERN.exec(label) ?? [];
+  const usedLabels = new Set(doors.map((door) => door.label.toLowerCase()));
+  for (let number = Number(digits) + 1; ; number += 1) {
+    const candidate = prefix + String(number).padStart(digits.length, '0');
+    if (!usedLabels.has(candidate.toLowerCase())) return candidate;
+  }
+}
+
+/** Continues the numbering of the project's last door of the same kind. */
+export function suggestLabel(
+  modelId: string,
+  doors: readonly LabelledDoor[],
+  catalog: Catalog,
+): string {
+  const getPrefix = (id: string): string => LABEL_PREFIXES[catalog.models[id]?.type ?? 'swing'];
+  const prefix = getPrefix(modelId);
+  const previousDoor = [...doors]
+    .reverse()
+    .find((door) => getPrefix(door.modelId) === prefix && NUMBERED_LABEL_PATTERN.test(door.label));
+  return getNextLabel(previousDoor?.label ?? `${prefix}0`, doors);
+}
