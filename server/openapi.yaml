@@ -1060,6 +1060,129 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /library/imports:
+    post:
+      operationId: libraryImportsCreate
+      description: Copies a library system or a shared file into the workshop, in
+        one transaction.
+      tags:
+      - library
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SystemImport'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SystemImportReply'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /library/previews:
+    post:
+      operationId: libraryPreviewsCreate
+      description: Validates a shared file, and stores nothing.
+      tags:
+      - library
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SystemFile'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /library/systems:
+    get:
+      operationId: librarySystemsList
+      parameters:
+      - in: query
+        name: language
+        schema:
+          enum:
+          - vi
+          - en
+          type: string
+          x-spec-enum-id: 83ee3d94e0db5030
+          default: vi
+          minLength: 1
+      tags:
+      - library
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LibrarySystemList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /library/systems/{key}:
+    get:
+      operationId: librarySystemsRetrieve
+      description: Expands a library system into a file without prices.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: language
+        schema:
+          enum:
+          - vi
+          - en
+          type: string
+          x-spec-enum-id: 83ee3d94e0db5030
+          default: vi
+          minLength: 1
+      tags:
+      - library
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LibrarySystem'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /models:
     get:
       operationId: modelsRetrieve
@@ -4279,6 +4402,21 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    ImportPreview:
+      type: object
+      properties:
+        file:
+          $ref: '#/components/schemas/SystemFile'
+        pricedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The file's glass types and accessories that the workshop has,
+            with a price.
+      required:
+      - file
+      - pricedIds
     InviteCode:
       type: object
       properties:
@@ -4323,6 +4461,74 @@ components:
       - phone
       - quoteTerms
       - quoteValidityDays
+    LibrarySystem:
+      type: object
+      properties:
+        file:
+          $ref: '#/components/schemas/SystemFile'
+        pricedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The file's glass types and accessories that the workshop has,
+            with a price.
+        modelIdsByKey:
+          type: object
+          additionalProperties:
+            type: string
+            format: uuid
+      required:
+      - file
+      - modelIdsByKey
+      - pricedIds
+    LibrarySystemList:
+      type: object
+      properties:
+        systems:
+          type: array
+          items:
+            $ref: '#/components/schemas/LibrarySystemSummary'
+      required:
+      - systems
+    LibrarySystemSummary:
+      type: object
+      properties:
+        key:
+          type: string
+        name:
+          type: string
+        material:
+          enum:
+          - aluminum
+          - upvc
+          type: string
+          x-spec-enum-id: a791a8cfde587426
+        isTemplate:
+          type: boolean
+          description: No model is complete without calibration.
+        modelCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        readyModelCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: Models whose constants all have a value.
+        sampleModels:
+          type: array
+          items:
+            $ref: '#/components/schemas/DoorModelInput'
+          description: A few models to draw, without their rules.
+      required:
+      - isTemplate
+      - key
+      - material
+      - modelCount
+      - name
+      - readyModelCount
+      - sampleModels
     MailRecipient:
       type: object
       properties:
@@ -5871,6 +6077,86 @@ components:
       - label
       - name
       - value
+    SystemFile:
+      type: object
+      description: One system with everything that its models need. Its ids have meaning
+        only in the file.
+      properties:
+        format:
+          enum:
+          - cuachuan-system
+          type: string
+          x-spec-enum-id: cbb3047b54443aeb
+        version:
+          enum:
+          - 1
+          type: integer
+          x-spec-enum-id: 5cbac499fd8bfedb
+        system:
+          $ref: '#/components/schemas/ProfileSystemInput'
+        profiles:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProfileInput'
+        glassTypes:
+          type: array
+          items:
+            $ref: '#/components/schemas/GlassTypeInput'
+        accessories:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccessoryInput'
+        accessorySets:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccessorySetInput'
+        models:
+          type: array
+          items:
+            $ref: '#/components/schemas/DoorModelInput'
+      required:
+      - accessories
+      - accessorySets
+      - format
+      - glassTypes
+      - models
+      - profiles
+      - system
+      - version
+    SystemImport:
+      type: object
+      properties:
+        systemId:
+          type: string
+          format: uuid
+          description: The id of the new system. If the workshop has it already, nothing
+            changes.
+        file:
+          $ref: '#/components/schemas/SystemFile'
+      required:
+      - file
+      - systemId
+    SystemImportReply:
+      type: object
+      properties:
+        revision:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        systemId:
+          type: string
+          format: uuid
+        recordIds:
+          type: object
+          additionalProperties:
+            type: string
+            format: uuid
+          description: The workshop's id for each id in the file.
+      required:
+      - recordIds
+      - revision
+      - systemId
     Team:
       type: object
       properties:

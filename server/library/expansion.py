@@ -153,7 +153,7 @@ def build_model(library: Library, system: System, variant: Variant, language: La
 
 
 def select_entries(library: Library, system: System, variant: Variant) -> Section:
-    """Merges the variant's sections, keeping the entries whose conditions hold."""
+    """Merge the variant's sections, keeping the entries whose conditions hold."""
     features = variant.features | {system.material, *system.get_profiles_by_role()}
     sections = [library.sections[key] for key in variant.section_keys]
     return Section(

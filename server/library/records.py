@@ -9,5 +9,5 @@ ID_NAMESPACE = UUID("6f1d0c52-6a0b-4f5e-9d57-3c1b8e7a2f40")
 
 
 def derive_id(*keys: str) -> str:
-    """Returns the same id for the same `keys` in every release and language."""
+    """Return the same id for the same `keys` in every release and language."""
     return str(uuid5(ID_NAMESPACE, "/".join(keys)))

@@ -76,7 +76,7 @@ def build_glass_rule(pane: Pane, language: Language) -> Record:
 def build_accessory_rules(
     library: Library, uses: list[AccessoryUse], language: Language
 ) -> list[Record]:
-    """Returns one rule per accessory, with the sum of its counts."""
+    """Return one rule per accessory, with the sum of its counts."""
     counts_by_accessory = defaultdict(list)
     for use in uses:
         counts_by_accessory[use.accessory].append(use.count)

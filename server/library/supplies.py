@@ -5,7 +5,7 @@ from library.records import Record, derive_id
 def build_supplies(
     *, library: Library, models: list[Record], language: Language
 ) -> dict[str, list[Record]]:
-    """Returns the starting glass types, and the accessories and sets that `models` use."""
+    """Return the starting glass types, and the accessories and sets that `models` use."""
     used_set_ids = {model["defaultAccessorySetId"] for model in models}
     accessory_sets: list[Record] = [
         {

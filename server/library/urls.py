@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from library import views
+
+urlpatterns = [
+    path("systems", views.LibrarySystemListView.as_view()),
+    path("systems/<slug:key>", views.LibrarySystemView.as_view()),
+    path("previews", views.ImportPreviewView.as_view()),
+    path("imports", views.SystemImportView.as_view()),
+]
