@@ -1,4 +1,5 @@
 export { calibrate, getMeasurableConstants } from './calibrate';
+export { calculateSampleDoor, calibrateSystem, type SystemCalibration } from './calibrateSystem';
 export { canOmitPart, omitParts, type SystemRecords } from './omitParts';
 export {
   listReadyModels,
@@ -12,4 +13,5 @@ export type {
   Measurement,
   MeasurementError,
   Sample,
+  SampleSize,
 } from './types';

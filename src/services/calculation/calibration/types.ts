@@ -3,6 +3,8 @@ import type { ModelAtSize } from '../door';
 
 export type MeasurableConstant = SystemConstant & { calibration: ConstantCalibration };
 
+export type SampleSize = Required<Omit<ModelAtSize, 'model' | 'system'>>;
+
 /** A door that exists, with the lengths measured on it by constant name. */
 export interface Sample extends ModelAtSize {
   measurementsMm: Readonly<Record<string, number>>;

@@ -1,0 +1,1 @@
+export { MissingPricesScreen as default } from '../../../src/components/library/MissingPricesScreen';

@@ -1,0 +1,150 @@
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useCalibrationRecords } from '../../hooks/useCalibrationRecords';
+import type { DoorModelInput, ProfileSystem } from '../../services/api/records';
+import {
+  calibrateSystem,
+  canOmitPart,
+  getMeasurableConstants,
+  type MeasurableConstant,
+  type SystemCalibration,
+} from '../../services/calculation/calibration';
+import { evaluateModel, findUsedNames, getModelElevation } from '../../services/calculation/door';
+import {
+  createBlankSampleTexts,
+  createSampleSchema,
+  parseMeasurementsMm,
+  parseSampleSize,
+} from '../../services/library/sampleForm';
+import { DrawingCard } from '../doors/DrawingCard';
+import {
+  Button,
+  Screen,
+  Section,
+  Text,
+  useGoBack,
+  useToast,
+  useUnsavedChangesGuard,
+  useZodForm,
+} from '../ui';
+import { getMeasurementFieldName, MeasurementField } from './MeasurementField';
+import { ReviewSheet } from './ReviewSheet';
+import { SampleSizeFields } from './SampleSizeFields';
+
+const DRAWING_HEIGHT = 180;
+
+export function SampleForm(props: { system: ProfileSystem; model: DoorModelInput }): ReactElement {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const goBack = useGoBack(`/systems/${props.system.id}`);
+  const { records, saveCalibration } = useCalibrationRecords(props.system);
+  const { system } = records;
+  const [model] = useState(props.model);
+  const [constants] = useState(() => getMeasurableConstants({ model, system }));
+  const [omittableConstants] = useState(() => constants.filter((c) => canOmitPart(c, records)));
+  const [omittedConstants, setOmittedConstants] = useState<MeasurableConstant[]>([]);
+  const [isReviewOpen, setIsReviewOpen] = useState(false);
+
+  const [schema] = useState(() => createSampleSchema(model, constants));
+  const form = useZodForm(schema, createBlankSampleTexts(model, constants));
+  const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty);
+  const texts = useWatch({ control: form.control, compute: (values) => values });
+  const size = parseSampleSize(model, texts);
+  const measurementsMm = parseMeasurementsMm(texts.measurements);
+  const calibration =
+    size && calibrateSystem({ records, model, size, measurementsMm, omittedConstants });
+  const fieldNames = constants
+    .filter((constant) => !omittedConstants.includes(constant))
+    .map(getMeasurementFieldName);
+
+  function toggleOmitted(constant: MeasurableConstant): void {
+    setOmittedConstants((items) =>
+      items.includes(constant) ? items.filter((item) => item !== constant) : [...items, constant],
+    );
+  }
+
+  const openReview = form.handleSubmit(() => {
+    const refusedMeasurement = calibration?.measurements.find(({ error }) => error);
+    if (refusedMeasurement) {
+      form.setFocus(getMeasurementFieldName(refusedMeasurement.constant));
+    } else {
+      Keyboard.dismiss();
+      setIsReviewOpen(true);
+    }
+  });
+
+  function leaveForm(): void {
+    setIsReviewOpen(false);
+    allowLeave();
+    goBack();
+  }
+
+  async function saveAndLeave(calibrated: SystemCalibration): Promise<void> {
+    await saveCalibration(calibrated);
+    toast.show({ message: t('calibration.review.saved', { name: system.name }), tone: 'success' });
+    leaveForm();
+  }
+
+  const hints = [
+    t('calibration.measurements.longPointHint'),
+    system.material === 'upvc' && t('calibration.measurements.weldHint'),
+    constants.some(({ value }) => value !== null) && t('calibration.measurements.adjustHint'),
+  ];
+  return (
+    <Screen
+      title={t('calibration.title')}
+      subtitle={`${system.name} · ${model.name}`}
+      backHref={`/systems/${system.id}`}
+      footer={<Button label={t('calibration.review.open')} onPress={openReview} />}
+    >
+      <DrawingCard
+        elevation={
+          size
+            ? evaluateModel({ model, system, ...size }).elevation
+            : getModelElevation(model, system)
+        }
+        height={DRAWING_HEIGHT}
+        isToSize={size !== null}
+      />
+      <SampleSizeFields
+        form={form}
+        model={model}
+        hasDirection={findUsedNames(model, system).has('opensinward')}
+        next={fieldNames[0]}
+      />
+      <Section title={t('calibration.measurements.title')}>
+        <Text variant="caption" color="textMuted">
+          {hints.filter(Boolean).join(' ')}
+        </Text>
+        {constants.map((constant) => (
+          <MeasurementField
+            key={constant.name}
+            form={form}
+            constant={constant}
+            measurement={calibration?.measurements.find(
+              (measurement) => measurement.constant.name === constant.name,
+            )}
+            next={fieldNames[fieldNames.indexOf(getMeasurementFieldName(constant)) + 1]}
+            isOmitted={omittedConstants.includes(constant)}
+            onToggleOmitted={
+              omittableConstants.includes(constant) ? () => toggleOmitted(constant) : undefined
+            }
+          />
+        ))}
+      </Section>
+      {isReviewOpen && calibration && (
+        <ReviewSheet
+          records={records}
+          calibration={calibration}
+          omittedConstants={omittedConstants}
+          onSave={() => saveAndLeave(calibration)}
+          onFinish={leaveForm}
+          onClose={() => setIsReviewOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import FileInput from 'lucide-react-native/icons/file-input';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useLibrarySystems } from '../../hooks/useLibrary';
+import { ListRow, RowGroup, Screen, Section, spacing, Text } from '../ui';
+import { LibraryQueryState } from './LibraryQueryState';
+import { LibrarySystemCard } from './LibrarySystemCard';
+
+const GROUPS = [
+  { key: 'ready', isTemplate: false },
+  { key: 'templates', isTemplate: true },
+] as const;
+
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useLibrarySystems();
+  const systems = query.data;
+  if (!systems) {
+    return (
+      <Screen title={t('library.title')}>
+        <LibraryQueryState query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('library.title')} onRefresh={() => query.refetch()}>
+      {GROUPS.map(({ key, isTemplate }) => (
+        <Section key={key} title={t(`library.${key}.title`)}>
+          <Text variant="caption" color="textMuted" style={styles.message}>
+            {t(`library.${key}.message`)}
+          </Text>
+          {systems
+            .filter((system) => system.isTemplate === isTemplate)
+            .map((system) => (
+              <LibrarySystemCard key={system.key} system={system} />
+            ))}
+        </Section>
+      ))}
+      <RowGroup>
+        <ListRow
+          icon={FileInput}
+          title={t('library.importFile')}
+          subtitle={t('library.importFileDescription')}
+          hasChevron
+          onPress={() => router.navigate('/library/import')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
+});
