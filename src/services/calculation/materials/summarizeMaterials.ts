@@ -8,6 +8,12 @@ export interface Materials {
   profiles: ProfileMaterial[];
   glass: GlassMaterial[];
   accessories: AccessoryMaterial[];
+  /** `barWeightKg` is null while a profile has no kg/m. */
+  totals: { barCount: number; barWeightKg: number | null; glassAreaMm2: number };
+}
+
+function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
 }
 
 /** `plans` must be up to date for `doors`, because the bar counts are theirs. */
@@ -15,9 +21,19 @@ export function summarizeMaterials(
   doors: readonly (GlazedDoor & FittedDoor)[],
   plans: readonly ProfilePlan[],
 ): Materials {
+  const profiles = summarizeProfiles(plans);
+  const glass = summarizeGlass(doors);
+  const barWeightsKg = profiles.map((material) => material.barWeightKg);
   return {
-    profiles: summarizeProfiles(plans),
-    glass: summarizeGlass(doors),
+    profiles,
+    glass,
     accessories: summarizeAccessories(doors),
+    totals: {
+      barCount: sumValues(profiles.map((material) => material.barCount)),
+      barWeightKg: barWeightsKg.every((weightKg) => weightKg !== null)
+        ? sumValues(barWeightsKg)
+        : null,
+      glassAreaMm2: sumValues(glass.map((material) => material.areaMm2)),
+    },
   };
 }

@@ -137,7 +137,7 @@ describe('after a door changes', () => {
       ...bar,
       firstBarIndex: 2 - bar.firstBarIndex,
     }));
-    const printed = { ...source, cutPlans: [{ ...record, bars: reversedBars }] };
+    const printed = { ...source, cutPlans: [{ ...record, id: 'printed', bars: reversedBars }] };
     const edited = await storePlans({ ...printed, doors: [D1, D3] });
 
     const restored = await storePlans({ ...edited, doors: [D1, D2, D3] });
@@ -230,7 +230,10 @@ describe('a re-run', () => {
     const [bar] = record.bars;
     const wastefulBar = { ...bar, barCount: 2, pieces: bar.pieces.slice(1), offcutMm: 3095 };
 
-    const records = await rerunPlans({ ...source, cutPlans: [{ ...record, bars: [wastefulBar] }] });
+    const records = await rerunPlans({
+      ...source,
+      cutPlans: [{ ...record, id: 'wasteful', bars: [wastefulBar] }],
+    });
 
     expect(records).toMatchObject([{ sequence: 2, bars: [{ barCount: 1 }] }]);
   });

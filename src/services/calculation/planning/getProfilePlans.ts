@@ -1,9 +1,18 @@
 import type { CutMarkInput, CutPlanInput } from '../../api/records';
 import { getProfilePlan, type ProfileSource } from './getProfilePlan';
-import { getProfileColorKey, groupPieces } from './groupPieces';
+import { type DoorDemand, getProfileColorKey, groupPieces } from './groupPieces';
 import { compareText } from './pieces';
 import type { MarkedIndexes } from './readStoredBars';
 import type { PlannableDoor, PlanningSource, ProfilePlan } from './types';
+
+/** What stays the same while bars are marked, so that a mark re-reads only its own profile. */
+interface DoorsCache {
+  demands: DoorDemand[];
+  labelPiece: ProfileSource['labelPiece'];
+  plansByKey: Map<string, { inputsKey: string; plan: ProfilePlan }>;
+}
+
+const cachesByDoors = new WeakMap<readonly PlannableDoor[], DoorsCache>();
 
 function indexMarks(cutMarks: readonly CutMarkInput[]): MarkedIndexes {
   const indexes = new Map<string, Set<number>>();
@@ -30,6 +39,29 @@ function createPieceLabeller(doors: readonly PlannableDoor[]): ProfileSource['la
   };
 }
 
+function getDoorsCache(doors: readonly PlannableDoor[]): DoorsCache {
+  const cache = cachesByDoors.get(doors) ?? {
+    demands: groupPieces(doors),
+    labelPiece: createPieceLabeller(doors),
+    plansByKey: new Map(),
+  };
+  cachesByDoors.set(doors, cache);
+  return cache;
+}
+
+function getCachedProfilePlan(cache: DoorsCache, source: ProfileSource): ProfilePlan {
+  const { demand, profile, stock, records, markedIndexes } = source;
+  // A record is immutable, so its id stands for its content.
+  const marksByRecord = records.map(({ id }) => [id, ...(markedIndexes.get(id) ?? [])]);
+  const inputsKey = JSON.stringify([profile, stock, marksByRecord]);
+  const cached = cache.plansByKey.get(demand.key);
+  if (cached?.inputsKey === inputsKey) return cached.plan;
+
+  const plan = getProfilePlan(source);
+  cache.plansByKey.set(demand.key, { inputsKey, plan });
+  return plan;
+}
+
 /**
  * Derives the state of each profile and color from the stored plans and marks, without a search.
  * Those that the doors use come first, then those of which only cut bars remain.
@@ -38,17 +70,15 @@ export function getProfilePlans(source: PlanningSource): ProfilePlan[] {
   const { doors, catalog } = source;
   const { kerfMm, endTrimMm } = source.workshop;
   const recordsByKey = groupRecords(source.cutPlans);
-  const shared = {
-    markedIndexes: indexMarks(source.cutMarks),
-    labelPiece: createPieceLabeller(doors),
-  };
+  const cache = getDoorsCache(doors);
+  const shared = { markedIndexes: indexMarks(source.cutMarks), labelPiece: cache.labelPiece };
 
-  const usedPlans = groupPieces(doors).map((demand) => {
+  const usedPlans = cache.demands.map((demand) => {
     const profile = catalog.profiles[demand.profileId] ?? demand.profile;
     const stock = { stockLengthMm: profile.stockLengthMm, kerfMm, endTrimMm };
     const records = recordsByKey.get(demand.key) ?? [];
     recordsByKey.delete(demand.key);
-    return getProfilePlan({ ...shared, demand, profile, stock, records });
+    return getCachedProfilePlan(cache, { ...shared, demand, profile, stock, records });
   });
 
   const unusedPlans = [...recordsByKey].flatMap(([key, records]) => {
@@ -58,7 +88,7 @@ export function getProfilePlans(source: PlanningSource): ProfilePlan[] {
     const profile = catalog.profiles[profileId] ?? null;
     const stock = { stockLengthMm: (profile ?? record).stockLengthMm, kerfMm, endTrimMm };
     const demand = { key, profileId, color, pieces: [] };
-    return [getProfilePlan({ ...shared, demand, profile, stock, records })];
+    return [getCachedProfilePlan(cache, { ...shared, demand, profile, stock, records })];
   });
   return [...usedPlans, ...unusedPlans.sort((first, second) => compareText(first.key, second.key))];
 }

@@ -55,3 +55,15 @@ export function matchesTally(pieces: readonly CountedPiece[], tally: PieceTally)
 export function countPieces(pieces: readonly CountedPiece[]): number {
   return pieces.reduce((count, piece) => count + piece.pieceCount, 0);
 }
+
+/** Lists each different piece of a bar once, in order of its first cut. */
+export function mergeEqualPieces<TPiece extends PlannedPiece>(
+  pieces: readonly TPiece[],
+): { key: string; piece: TPiece; pieceCount: number }[] {
+  const entries = new Map<string, { key: string; piece: TPiece; pieceCount: number }>();
+  for (const piece of pieces) {
+    const key = getPieceKey(piece);
+    entries.set(key, { key, piece, pieceCount: (entries.get(key)?.pieceCount ?? 0) + 1 });
+  }
+  return [...entries.values()];
+}

@@ -120,7 +120,11 @@ test('calls a plan optimal when it meets its lower bound', async () => {
 
 test('does not call a plan optimal above its lower bound', async () => {
   const source = await storePlans(buildPlanningSource());
-  const cutPlans = source.cutPlans.map((record) => ({ ...record, lowerBoundBarCount: 1 }));
+  const cutPlans = source.cutPlans.map((record) => ({
+    ...record,
+    id: 'other',
+    lowerBoundBarCount: 1,
+  }));
 
   expect(getFirstPlan({ ...source, cutPlans }).isOptimal).toBe(false);
 });
@@ -176,4 +180,10 @@ test('rejects with an AbortError once its signal is aborted', async () => {
   const planning = planProject(source, { createdAt: TEST_TIME, signal: AbortSignal.abort() });
 
   await expect(planning).rejects.toMatchObject({ name: 'AbortError' });
+});
+
+test('keeps the identity of a plan whose inputs are unchanged', async () => {
+  const source = await storePlans(buildPlanningSource());
+
+  expect(getFirstPlan({ ...source, cutPlans: [...source.cutPlans] })).toBe(getFirstPlan(source));
 });

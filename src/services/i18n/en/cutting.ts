@@ -64,8 +64,5 @@ export const cutting: typeof vietnamese = {
     elsewhere_one: '{{profile}} has {{count}} cut piece to review',
     elsewhere_other: '{{profile}} has {{count}} cut pieces to review',
   },
-  reassigned: {
-    title: 'Already cut, now for another door',
-    target: 'Use for {{door}} · {{part}}',
-  },
+  reassigned: 'Already cut. Use it for {{door}} · {{part}}',
 };

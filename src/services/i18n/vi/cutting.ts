@@ -62,8 +62,5 @@ export const cutting = {
     elsewhere_one: '{{profile}} có {{count}} đoạn đã cắt cần xem lại',
     elsewhere_other: '{{profile}} có {{count}} đoạn đã cắt cần xem lại',
   },
-  reassigned: {
-    title: 'Đã cắt, dùng cho cửa khác',
-    target: 'Dùng cho {{door}} · {{part}}',
-  },
+  reassigned: 'Đã cắt rồi, nay dùng cho {{door}} · {{part}}',
 };

@@ -1,0 +1,1 @@
+export { CuttingPlanScreen as default } from '../../../../src/components/cutting/CuttingPlanScreen';
