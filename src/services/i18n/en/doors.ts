@@ -11,7 +11,10 @@ export const doors: typeof vietnamese = {
     addFromLibrary: 'Add from library',
     openCatalog: 'Open Catalog',
     calibrateTitle: 'This model needs your deductions',
-    calibrateMessage: 'Measure a door that you have made to fill in: {{names}}.',
+    calibrateMessage_one:
+      '{{count}} deduction is missing. Measure a door that you have made, and the app works it out.',
+    calibrateMessage_other:
+      '{{count}} deductions are missing. Measure a door that you have made, and the app works them out.',
     calibrate: 'Measure a sample door',
     draft: '{{label}} is unfinished and not saved',
   },
@@ -87,8 +90,14 @@ export const doors: typeof vietnamese = {
     setCount_other: '{{count}} sets',
     edit: 'Edit door',
     cost: 'Cost breakdown',
-    profiles: 'Profiles',
-    labour: 'Labour',
+    components: {
+      profiles: 'Profiles',
+      glass: 'Glass',
+      accessories: 'Accessories',
+      labour: 'Labour',
+    },
+    hinges: { left: 'Hinged left', right: 'Hinged right' },
+    activeLeaves: { left: 'Left leaf first', right: 'Right leaf first' },
     costTotal: 'Cost',
     margin: 'Margin, {{pct}}% on cost',
     profit: 'Profit at your price',

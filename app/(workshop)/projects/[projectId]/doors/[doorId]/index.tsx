@@ -1,0 +1,1 @@
+export { DoorResultScreen as default } from '../../../../../../src/components/doors/DoorResultScreen';

@@ -1,0 +1,1 @@
+export { DoorFormScreen as default } from '../../../../../src/components/doors/DoorFormScreen';

@@ -1,0 +1,1 @@
+export { ModelPickerScreen as default } from '../../../../src/components/doors/ModelPickerScreen';

@@ -1,0 +1,1 @@
+export { RecalculateScreen as default } from '../../../../src/components/recalculate/RecalculateScreen';

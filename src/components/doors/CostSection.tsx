@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '../../hooks/useLanguage';
+import type { Project } from '../../services/api/records';
+import type { PricedLine } from '../../services/calculation/pricing';
+import { formatMoney, formatPlainDecimal } from '../../utils';
+import { MissingPricesNotice } from '../quote/MissingPricesNotice';
+import { AmountRow, RowGroup, Section } from '../ui';
+
+const COMPONENT_KEYS = ['profiles', 'glass', 'accessories', 'labour'] as const;
+
+export function CostSection({
+  line,
+  project,
+}: {
+  line: PricedLine;
+  project: Project;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { door, components, cost, price, amount, isBelowCost, missingPrices } = line;
+  const profit = price === null || cost === null ? null : price - cost;
+
+  function renderRow(label: string, value: number | null, isTotal = false): ReactElement {
+    const hasWarning = value === null || value < 0;
+    return (
+      <AmountRow
+        key={label}
+        label={label}
+        value={value === null ? t('doors.price.missing') : formatMoney(value, language)}
+        color={hasWarning ? 'warning' : undefined}
+        isTotal={isTotal}
+      />
+    );
+  }
+
+  const ownPriceLabel = t(isBelowCost ? 'doors.price.belowCost' : 'doors.result.profit');
+  const pct = formatPlainDecimal(project.marginPct, language);
+  const sets = t('doors.result.setCount', { count: door.qty });
+  return (
+    <Section title={t('doors.result.cost')} detail={t('doors.contents.perSet')}>
+      <MissingPricesNotice projectId={project.id} missingPrices={missingPrices} />
+      <RowGroup>
+        {COMPONENT_KEYS.map((key) =>
+          renderRow(t(`doors.result.components.${key}`), components[key]),
+        )}
+        {renderRow(t('doors.result.costTotal'), cost, true)}
+        {renderRow(door.priceOverride ? ownPriceLabel : t('doors.result.margin', { pct }), profit)}
+        {renderRow(t('doors.price.perSet'), price, true)}
+        {door.qty > 1 && renderRow(t('doors.result.lineAmount', { sets }), amount)}
+      </RowGroup>
+    </Section>
+  );
+}

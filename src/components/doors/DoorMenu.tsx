@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDoorActions } from '../../hooks/useDoorActions';
+import type { Door, Project } from '../../services/api/records';
+import { ActionMenu, useConfirm, useGoBack, useToast } from '../ui';
+
+interface DoorMenuProps {
+  door: Door;
+  doors: readonly Door[];
+  project: Project;
+}
+
+export function DoorMenu({ door, doors, project }: DoorMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const goBack = useGoBack(`/projects/${project.id}`);
+  const { duplicateDoor, deleteDoor, restoreDoor } = useDoorActions();
+  const { label, widthMm, heightMm } = door;
+
+  async function duplicate(): Promise<void> {
+    const copy = await duplicateDoor(door, doors);
+    router.replace(`/projects/${project.id}/doors/${copy.id}`);
+    const message = t('doors.result.duplicated', { label: copy.label, sourceLabel: label });
+    toast.show({ tone: 'success', message });
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const sets = t('doors.result.setCount', { count: door.qty });
+    const { modelName } = door.snapshot;
+    const sentences = [t('doors.result.deleteMessage', { modelName, widthMm, heightMm, sets })];
+    if (project.status === 'inProduction') sentences.push(t('doors.result.deleteInProduction'));
+    const isConfirmed = await confirm({
+      title: t('doors.result.deleteTitle', { label }),
+      message: sentences.join(' '),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteDoor(door);
+    goBack();
+    toast.show({
+      message: t('doors.result.deleted', { label }),
+      action: { label: t('common.undo'), onPress: () => restoreDoor(door) },
+    });
+  }
+
+  return (
+    <ActionMenu
+      title={label}
+      subtitle={door.snapshot.modelName}
+      actions={[
+        { label: t('common.duplicate'), icon: Copy, onPress: duplicate },
+        { label: t('common.delete'), icon: Trash, onPress: confirmDeletion, isDestructive: true },
+      ]}
+    />
+  );
+}
