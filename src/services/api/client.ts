@@ -1,7 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 
 import type { Services } from '../device/services';
-import { ApiError, readApiError } from './errors';
+import { ApiError, readApiError, toFailure } from './errors';
 import { fetchWithTimeout } from './fetchWithTimeout';
 import type { paths } from './schema';
 
@@ -77,7 +77,9 @@ export function createApi(
       const { token } = await readData(api.POST('/auth/refresh', { body }));
       if (credentials.getTokens() === tokens) credentials.onRefreshed({ ...tokens, token });
     } catch (error) {
-      if (!(error instanceof ApiError && error.status === 401)) throw error;
+      // A 401 without the API's error body comes from a proxy or a captive portal.
+      const { status, code } = toFailure(error);
+      if (status !== 401 || code === 'unknown') throw error;
       await discardTokens(tokens);
     }
   }

@@ -8,8 +8,9 @@ import type {
 } from '../api/kinds';
 import type { DoorInput, DoorPrice } from '../api/records';
 
-export type SavedRecord<K extends RecordKind = RecordKind> = InputByKind[K] &
-  (K extends EditableKind ? { baseRevision: number | null } : unknown);
+export type SavedRecord<K extends RecordKind = RecordKind> = K extends EditableKind
+  ? InputByKind[K] & { baseRevision: number | null }
+  : InputByKind[K];
 
 export type SaveOperation = {
   [K in RecordKind]: { type: 'save'; kind: K; projectId: string | null; records: SavedRecord<K>[] };

@@ -49,13 +49,13 @@ const mergeInput = weakMapMemoize(
   },
 );
 
-const mergeResult = weakMapMemoize((result: DoorInput, door: Door): Door => {
+export const mergeResult = weakMapMemoize((result: DoorInput, door: Door): Door => {
   if (!haveEqualCalculationInputs(door, result)) return door;
   const { parts, panes, accessories, elevation, snapshot, computedAt, cost, price } = result;
   return { ...door, parts, panes, accessories, elevation, snapshot, computedAt, cost, price };
 });
 
-const mergePrice = weakMapMemoize((price: DoorPrice, door: Door): Door =>
+export const mergePrice = weakMapMemoize((price: DoorPrice, door: Door): Door =>
   isPriceApplicable(door, price) ? { ...door, cost: price.cost, price: price.price } : door,
 );
 

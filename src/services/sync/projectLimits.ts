@@ -16,11 +16,11 @@ export function checkProjectLimits(currentDoors: DoorInput[], savedDoors: DoorIn
   const doors = [...currentDoors.filter(({ id }) => !savedIds.has(id)), ...savedDoors];
   if (doors.length > MAX_DOORS_PER_PROJECT && doors.length > currentDoors.length) {
     const message = `${doors.length} door lines exceed the limit of ${MAX_DOORS_PER_PROJECT}.`;
-    throw new ApiError({ code: 'too_many_doors' }, message);
+    throw new ApiError({ code: 'door_limit' }, message);
   }
   const pieceCount = countPieces(doors);
   if (pieceCount > MAX_PIECES_PER_PROJECT && pieceCount > countPieces(currentDoors)) {
     const message = `${pieceCount} pieces exceed the limit of ${MAX_PIECES_PER_PROJECT}.`;
-    throw new ApiError({ code: 'too_many_pieces' }, message);
+    throw new ApiError({ code: 'piece_limit' }, message);
   }
 }

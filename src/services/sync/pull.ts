@@ -13,7 +13,7 @@ import type { CacheManager } from './cacheManager';
 import type { WorkspaceContext } from './context';
 
 type SyncQuery = paths['/sync']['get']['parameters']['query'];
-type SyncPage = paths['/sync']['get']['responses'][200]['content']['application/json'];
+export type SyncPage = paths['/sync']['get']['responses'][200]['content']['application/json'];
 
 export function toChange(kind: RecordKind, record: AnyRecord): Change {
   const { id, revision } = record;

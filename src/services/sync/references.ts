@@ -5,7 +5,7 @@ export function getReferencedIds(record: AnyInput): string[] {
   const ids: (string | null)[] = [];
   if ('projectId' in record) ids.push(record.projectId);
   if ('systemId' in record) ids.push(record.systemId);
-  if ('profileId' in record) ids.push(record.profileId);
+  if ('profileId' in record) ids.push(record.profileId, record.continuesPlanId);
   if ('planId' in record) ids.push(record.planId);
   if ('items' in record) ids.push(...record.items.map((item) => item.accessoryId));
   if ('rules' in record) {

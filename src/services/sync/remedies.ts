@@ -2,6 +2,7 @@
 import { toFailure } from '../api/errors';
 import { getProjectId, isContentKind, type DeletableKind } from '../api/kinds';
 import type { Conflict, DeletionOperation, RejectedMutation } from '../store/mutations';
+import { createTaskQueue } from '../store/persistence/taskQueue';
 import { conflictResolved, mutationsDiscarded } from '../store/queueSlice';
 import type { CacheManager } from './cacheManager';
 import type { WorkspaceContext } from './context';
@@ -63,6 +64,8 @@ export function createRemedyActions(
   { cache, loop, enqueueMutations, saveRecords }: RemedyDependencies,
 ): RemedyActions {
   const { getState, selectors, services } = context;
+  /** A second tap on a remedy waits for the first, and then finds nothing left to do. */
+  const runRemedy = createTaskQueue();
 
   /** Returns, in their order, the mutations that failed for the same reason as `mutationId`. */
   function findRetryGroup(mutationId: string): RejectedMutation[] {
@@ -113,20 +116,22 @@ export function createRemedyActions(
     return { kind, record, baseRevision } as RecordEdit;
   }
 
+  async function restoreOtherVersion(conflictId: string): Promise<void> {
+    const conflict = getState().queue.conflicts.find(({ id }) => id === conflictId);
+    if (!conflict) return;
+    await saveRecords([getRestoringEdit(conflict)]);
+    await dismissConflict(conflictId);
+  }
+
   return {
     async setMutationAside(mutationId) {
       const failure = getState().connection.failure ?? toFailure(null);
       await rejectMutation(context, cache, { mutationId, failure });
       void loop.requestSync();
     },
-    retryMutation,
+    retryMutation: (mutationId) => runRemedy(() => retryMutation(mutationId)),
     discardMutation: (mutationId) => discardMutations(context, [mutationId]),
-    async restoreOtherVersion(conflictId) {
-      const conflict = getState().queue.conflicts.find(({ id }) => id === conflictId);
-      if (!conflict) return;
-      await saveRecords([getRestoringEdit(conflict)]);
-      await dismissConflict(conflictId);
-    },
+    restoreOtherVersion: (conflictId) => runRemedy(() => restoreOtherVersion(conflictId)),
     dismissConflict,
   };
 }
