@@ -5,7 +5,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from core.fields import RevisionField
+from core.fields import RevisionField, TimestampField
 from core.serializers import ApiSerializer, check_unique
 
 MAX_RECORDS_PER_REQUEST = 10_000
@@ -13,7 +13,7 @@ MAX_RECORDS_PER_REQUEST = 10_000
 
 class SyncFieldsSerializer(ApiSerializer):
     workshop_id = serializers.UUIDField()
-    updated_at = serializers.DateTimeField()
+    updated_at = TimestampField()
     revision = RevisionField(help_text="0 on a device until the server has stored the record.")
 
 

@@ -12,7 +12,7 @@ from catalog.serializers import (
     ProfileSerializer,
     ProfileSystemSerializer,
 )
-from core.fields import RevisionField
+from core.fields import RevisionField, TimestampField
 from core.serializers import ApiSerializer
 from projects.serializers import (
     CutMarkSerializer,
@@ -86,7 +86,7 @@ class SyncPageSerializer(RecordArraysSerializer):
 class WorkshopExportSerializer(RecordArraysSerializer):
     format = serializers.ChoiceField([EXPORT_FORMAT])
     format_version = serializers.ChoiceField([EXPORT_FORMAT_VERSION])
-    exported_at = serializers.DateTimeField()
+    exported_at = TimestampField()
     workshop = WorkshopSerializer()
     members = MemberSerializer(many=True)
     uploads = UploadContentSerializer(many=True)

@@ -10,6 +10,7 @@ from core.fields import (
     NoteField,
     PercentField,
     RevisionField,
+    TimestampField,
     UploadUriField,
 )
 from core.serializers import ApiSerializer
@@ -44,7 +45,7 @@ class WorkshopInputSerializer(LetterheadSerializer):
 
 
 class WorkshopSerializer(WorkshopInputSerializer):
-    updated_at = serializers.DateTimeField()
+    updated_at = TimestampField()
     revision = RevisionField()
 
 
@@ -58,7 +59,7 @@ class MemberSerializer(ApiSerializer):
     user_id = serializers.UUIDField()
     email = EmailField(source="user.email")
     role = serializers.ChoiceField(Member.Role.values)
-    joined_at = serializers.DateTimeField()
+    joined_at = TimestampField()
 
 
 class TeamSerializer(ApiSerializer):

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from config import limits
-from core.fields import CountField, EmbeddedField, NameField, NumberField
+from core.fields import CountField, EmbeddedField, NameField, NumberField, TimestampField
 from core.serializers import ApiSerializer
 from projects.serializers.doors import PieceSerializer
 from sync.record_serializers import SyncFieldsSerializer
@@ -45,7 +45,7 @@ class CutPlanInputSerializer(ApiSerializer):
     oversize_pieces = EmbeddedField(OversizePieceSerializer(many=True))
     lower_bound_bar_count = CountField()
     yield_pct = NumberField(min_value=0)
-    created_at = serializers.DateTimeField()
+    created_at = TimestampField()
 
 
 class CutPlanSerializer(CutPlanInputSerializer, SyncFieldsSerializer):

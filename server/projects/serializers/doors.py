@@ -16,6 +16,7 @@ from core.fields import (
     NumberField,
     PercentField,
     SortIndexField,
+    TimestampField,
 )
 from core.serializers import ApiSerializer
 from projects.models import Door
@@ -103,7 +104,7 @@ class ParameterValuesField(serializers.DictField):
 
 class DoorPriceSerializer(ApiSerializer):
     id = serializers.UUIDField()
-    computed_at = serializers.DateTimeField(help_text="When the priced result was calculated.")
+    computed_at = TimestampField(help_text="When the priced result was calculated.")
     cost = AmountField(allow_null=True, help_text="Of one set. Null while a price is missing.")
     price = AmountField(allow_null=True, help_text="Of one set.")
 

@@ -10,6 +10,7 @@ from core.fields import (
     NoteField,
     NumberField,
     PercentField,
+    TimestampField,
 )
 from core.serializers import ApiSerializer
 from projects.serializers.doors import ElevationSerializer
@@ -57,7 +58,7 @@ class QuoteRevisionInputSerializer(ApiSerializer):
     project_id = serializers.UUIDField()
     number = NameField(help_text="The display number: the date and four characters of `id`.")
     language = LanguageField()
-    created_at = serializers.DateTimeField()
+    created_at = TimestampField()
     content = EmbeddedField(QuoteContentSerializer())
 
 
