@@ -13,6 +13,7 @@ import {
   type SystemRecords,
 } from '../../services/calculation/calibration';
 import { formatPlainDecimal } from '../../utils';
+import { formatSize, joinDetails } from '../../utils/formatMeasures';
 import { PaneSection, PartList } from '../doors/DoorContents';
 import { useDoorErrorText } from '../doors/useDoorErrorText';
 import { Banner, Button, ListRow, RowGroup, Section, Sheet } from '../ui';
@@ -45,7 +46,7 @@ export function ReviewSheet(props: ReviewSheetProps): ReactElement {
   return (
     <Sheet
       title={t('calibration.review.title')}
-      subtitle={`${calibration.model.name} · ${calibration.size.widthMm} × ${calibration.size.heightMm}`}
+      subtitle={joinDetails([calibration.model.name, formatSize(calibration.size)])}
       onClose={onClose}
       footer={
         result && (

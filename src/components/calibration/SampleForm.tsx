@@ -19,6 +19,7 @@ import {
   parseMeasurementsMm,
   parseSampleSize,
 } from '../../services/library/sampleForm';
+import { joinDetails } from '../../utils/formatMeasures';
 import { DrawingCard } from '../doors/DrawingCard';
 import {
   Button,
@@ -96,7 +97,7 @@ export function SampleForm(props: { system: ProfileSystem; model: DoorModelInput
   return (
     <Screen
       title={t('calibration.title')}
-      subtitle={`${system.name} · ${model.name}`}
+      subtitle={joinDetails([system.name, model.name])}
       backHref={`/systems/${system.id}`}
       footer={<Button label={t('calibration.review.open')} onPress={openReview} />}
     >

@@ -8,6 +8,7 @@ import { useCatalog } from '../../hooks/useCatalog';
 import type { LibrarySystemSummary } from '../../hooks/useLibrary';
 import { getModelElevation } from '../../services/calculation/door';
 import { isSameName } from '../../services/library/importForm';
+import { joinDetails } from '../../utils/formatMeasures';
 import { DoorElevation } from '../drawing';
 import { Badge, Card, Column, Icon, Row, Text } from '../ui';
 
@@ -28,7 +29,7 @@ export function LibrarySystemCard({ system }: { system: LibrarySystemSummary }):
             {name}
           </Text>
           <Text variant="caption" color="textMuted">
-            {t(`library.materials.${material}`)} · {modelSummary}
+            {joinDetails([t(`library.materials.${material}`), modelSummary])}
           </Text>
         </Column>
         {isAdded && <Badge tone="success" icon={Check} label={t('library.added')} />}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Catalog } from '../../services/calculation/catalog';
 import type { PriceTexts } from '../../services/library/importForm';
 import type { MissingPrice } from '../../services/library/missingPrices';
+import { joinDetails } from '../../utils/formatMeasures';
 import { FormNumberField, Section } from '../ui';
 
 const SECTION_KINDS = ['pricePerKg', 'pricePerBar', 'weight', 'glass', 'accessory'] as const;
@@ -36,7 +37,7 @@ export function PriceFields<Values extends { prices: PriceTexts }, Output>({
     if (price.kind === 'glass' || price.kind === 'accessory') return price.record.name;
     const { code, name, material, systemId } = price.record;
     const words = price.kind === 'pricePerKg' ? [t(`library.materials.${material}`)] : [code, name];
-    return [...words, hasSeveralSystems && systems[systemId]?.name].filter(Boolean).join(' · ');
+    return joinDetails([...words, hasSeveralSystems && systems[systemId]?.name]);
   }
 
   function getSuffix(price: MissingPrice): string {
