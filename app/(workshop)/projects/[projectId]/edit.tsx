@@ -1,0 +1,1 @@
+export { EditProjectScreen as default } from '../../../../src/components/projects/ProjectFormScreen';

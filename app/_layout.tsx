@@ -1,0 +1,2 @@
+export { RootLayout as default } from '../src/components/app/RootLayout';
+export { CrashScreen as ErrorBoundary } from '../src/components/app/CrashScreen';

@@ -1,0 +1,1 @@
+export { WorkshopSetupScreen as default } from '../src/components/auth/WorkshopSetupScreen';

@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useSession, useSessionActions } from '../../hooks/useSession';
+import { createLengthSchema, createTextSchema } from '../../services/forms';
+import { MAX_KERF_MM } from '../../services/limits';
+import {
+  Banner,
+  Button,
+  FormNumberField,
+  FormTextField,
+  KeyValueRow,
+  RowGroup,
+  Screen,
+  SegmentedControl,
+  useZodForm,
+} from '../ui';
+import { useServerSubmit } from './useServerSubmit';
+
+const INITIAL_KERF_MM = 5;
+const createSchema = z.object({
+  name: createTextSchema({ isRequired: true }),
+  kerfMm: createLengthSchema({ min: 0, max: MAX_KERF_MM }),
+});
+const joinSchema = z.object({ inviteCode: createTextSchema({ isRequired: true }) });
+
+export function WorkshopSetupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { account, endReason } = useSession();
+  const { createWorkshop, joinWorkshop, signOut } = useSessionActions();
+  const [isJoining, setIsJoining] = useState(false);
+  const createForm = useZodForm(createSchema, { name: '', kerfMm: String(INITIAL_KERF_MM) });
+  const joinForm = useZodForm(joinSchema, { inviteCode: '' });
+  const submitCreate = createForm.handleSubmit((values) => createWorkshop(values));
+  const submitJoin = useServerSubmit(joinForm, joinWorkshop, { invalid_invite_code: 'inviteCode' });
+
+  return (
+    <Screen
+      title={t('auth.setup.title')}
+      subtitle={account?.email}
+      onBack={signOut}
+      footer={
+        <Button
+          label={t(isJoining ? 'auth.setup.join' : 'auth.setup.create')}
+          onPress={isJoining ? submitJoin : submitCreate}
+        />
+      }
+    >
+      {endReason === 'removed' && <Banner tone="warning" message={t('auth.setup.removed')} />}
+      <SegmentedControl
+        label={t('auth.setup.mode')}
+        options={[
+          { value: false, label: t('auth.setup.create') },
+          { value: true, label: t('auth.setup.join') },
+        ]}
+        value={isJoining}
+        onChange={setIsJoining}
+      />
+      {isJoining ? (
+        <FormTextField
+          form={joinForm}
+          name="inviteCode"
+          label={t('auth.setup.inviteCode')}
+          hint={t('auth.setup.inviteCodeHint')}
+          size="large"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onSubmit={submitJoin}
+        />
+      ) : (
+        <>
+          <FormTextField
+            form={createForm}
+            name="name"
+            label={t('auth.setup.name')}
+            hint={t('auth.setup.nameHint')}
+            next="kerfMm"
+          />
+          <FormNumberField
+            form={createForm}
+            name="kerfMm"
+            kind="length"
+            label={t('auth.setup.kerf')}
+            hint={t('auth.setup.kerfHint')}
+            onSubmit={submitCreate}
+          />
+          <RowGroup>
+            <KeyValueRow label={t('auth.setup.currency')} value={t('auth.setup.currencyValue')} />
+          </RowGroup>
+        </>
+      )}
+    </Screen>
+  );
+}

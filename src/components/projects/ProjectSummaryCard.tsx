@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import Boxes from 'lucide-react-native/icons/boxes';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '../../hooks/useLanguage';
+import type { Door, Project } from '../../services/api/records';
+import type { PricedDoors } from '../../services/calculation/pricing';
+import { formatMoney } from '../../utils';
+import { formatSquareMetres, joinDetails } from '../../utils/formatMeasures';
+import { Card, createThemedStyles, Icon, radius, Row, spacing, Stat, Text, Touchable } from '../ui';
+
+const SHORTCUTS = [
+  { route: 'materials', icon: Boxes },
+  { route: 'cutting', icon: Scissors },
+  { route: 'quote', icon: ReceiptText },
+  { route: 'export', icon: Share },
+] as const;
+
+interface ProjectSummaryCardProps {
+  project: Project;
+  doors: Door[];
+  /** Null while it is being calculated. */
+  pricing: PricedDoors | null;
+}
+
+export function ProjectSummaryCard({
+  project,
+  doors,
+  pricing,
+}: ProjectSummaryCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const styles = useStyles();
+  const areaMm2 = doors.reduce((sum, door) => sum + door.widthMm * door.heightMm * door.qty, 0);
+  const label = joinDetails([
+    t('projects.detail.subtotal'),
+    t('projects.setCount', { count: project.doorCount }),
+    formatSquareMetres(areaMm2, language),
+  ]);
+
+  function formatSubtotal(): string {
+    if (!pricing) return t('projects.detail.calculating');
+    if (pricing.subtotal !== null) return formatMoney(pricing.subtotal, language);
+    return t(pricing.isOverLimit ? 'projects.detail.overLimit' : 'projects.priceMissing');
+  }
+
+  return (
+    <Card>
+      <Stat
+        variant="display"
+        label={label}
+        value={formatSubtotal()}
+        color={typeof pricing?.subtotal === 'number' ? 'text' : 'textMuted'}
+      />
+      <Row align="stretch">
+        {SHORTCUTS.map(({ route, icon }) => (
+          <Touchable
+            key={route}
+            onPress={() => router.navigate(`/projects/${project.id}/${route}`)}
+            style={styles.shortcut}
+          >
+            <Icon icon={icon} size={22} color="primary" />
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="primary"
+              align="center"
+              style={styles.label}
+            >
+              {t(`projects.detail.${route}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  shortcut: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.input,
+    backgroundColor: colors.primarySurface,
+  },
+  label: { fontSize: 12 },
+}));
