@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useUploadedImage } from '../../hooks/useImages';
 import type { Elevation } from '../../services/api/records';
 import { DoorElevation } from '../drawing';
 import { Card, Column, spacing, Text } from '../ui';
@@ -8,14 +9,36 @@ import { Card, Column, spacing, Text } from '../ui';
 const DRAWING_HEIGHT = 120;
 
 /** The width of a card in a two-column grid on a padded screen. */
-export function useModelCardWidth(): number {
+function useModelCardWidth(): number {
   return (useWindowDimensions().width - 2 * spacing.lg - spacing.md) / 2;
+}
+
+interface ModelPictureProps {
+  imageUri: string;
+  width: number;
+  fallback: ReactElement;
+}
+
+function ModelPicture({ imageUri, width, fallback }: ModelPictureProps): ReactElement {
+  const dataUri = useUploadedImage(imageUri);
+  if (dataUri === null) return fallback;
+  return (
+    <Image
+      source={{ uri: dataUri }}
+      resizeMode="contain"
+      style={{ width, height: DRAWING_HEIGHT }}
+    />
+  );
 }
 
 interface ModelCardProps {
   name: string;
   elevation: Elevation;
+  /** An uploaded picture, shown in place of the drawing once the device has it. */
+  imageUri?: string | null;
   caption?: string;
+  /** Defaults to a column of the two-column grid. */
+  width?: number;
   /** Badges under the name. */
   children?: ReactNode;
   onPress?: () => void;
@@ -24,18 +47,25 @@ interface ModelCardProps {
 export function ModelCard({
   name,
   elevation,
+  imageUri,
   caption,
+  width: fixedWidth,
   children,
   onPress,
 }: ModelCardProps): ReactElement {
-  const width = useModelCardWidth();
+  const columnWidth = useModelCardWidth();
+  const width = fixedWidth ?? columnWidth;
+  const drawingWidth = width - 2 * spacing.card;
+  const drawing = (
+    <DoorElevation elevation={elevation} width={drawingWidth} height={DRAWING_HEIGHT} />
+  );
   return (
     <Card onPress={onPress} style={[styles.card, { width }]}>
-      <DoorElevation
-        elevation={elevation}
-        width={width - 2 * spacing.card}
-        height={DRAWING_HEIGHT}
-      />
+      {imageUri ? (
+        <ModelPicture imageUri={imageUri} width={drawingWidth} fallback={drawing} />
+      ) : (
+        drawing
+      )}
       <Column gap="xs" align="center" style={styles.texts}>
         <Text variant="label" weight="semibold" align="center">
           {name}

@@ -74,17 +74,19 @@ export function ModelGrid<Model extends DoorModelInput>({
 
   function renderCard(model: Model, columnIndex: number): ReactElement {
     const system = systems[model.systemId];
+    const isActive = model.active && system?.active !== false;
     const needsCalibration = system !== undefined && getMissingConstants(model, system).length > 0;
     return (
       <ModelCard
         key={columnIndex}
         name={model.name}
+        imageUri={model.imageUri}
         elevation={getModelElevation(model, system)}
         caption={hasSeveralSystems && shownSystemId === null ? system?.name : undefined}
         onPress={onSelect && (() => onSelect(model))}
       >
-        {!model.active && <Badge label={t('models.inactive')} />}
-        {model.active && needsCalibration && (
+        {!isActive && <Badge label={t('models.inactive')} />}
+        {isActive && needsCalibration && (
           <Badge tone="warning" label={t('models.needsCalibration')} />
         )}
         {renderMarks?.(model)}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from './theme';
@@ -19,7 +19,7 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice in a line that scrolls to both edges of a padded screen. */
+/** A single choice in a line as wide as the screen. It keeps the selected chip in view. */
 export function Chips<Value>({
   label,
   options,
@@ -27,8 +27,19 @@ export function Chips<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const { width: windowWidth } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const [centersByKey, setCentersByKey] = useState<Record<string, number>>({});
+  const selectedCenterX = centersByKey[String(value)];
+
+  useEffect(() => {
+    if (selectedCenterX === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenterX - windowWidth / 2) });
+  }, [selectedCenterX, windowWidth]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -45,6 +56,12 @@ export function Chips<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCentersByKey((centers) => ({
+                ...centers,
+                [String(option.value)]: layout.x + layout.width / 2,
+              }))
+            }
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>

@@ -26,6 +26,8 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   fab?: ReactNode;
   /** Pull to refresh for a `scroll` body. A `List` takes its own. */
   onRefresh?: PressHandler;
+  /** A `scroll` body starts again from the top when this changes. */
+  scrollKey?: string;
   children?: ReactNode;
 }
 
@@ -36,6 +38,7 @@ export function Screen({
   footer,
   fab,
   onRefresh,
+  scrollKey,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -62,6 +65,7 @@ export function Screen({
       <View style={styles.fill}>
         {body === 'scroll' ? (
           <KeyboardScrollView
+            key={scrollKey}
             refreshControl={refreshControl}
             contentStyle={[styles.content, { paddingBottom: bottomPadding }]}
           >

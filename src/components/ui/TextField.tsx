@@ -7,6 +7,7 @@ import {
   type Ref,
 } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   TextInput,
@@ -20,6 +21,14 @@ import { FieldMessage, useFieldStyles } from './FieldFrame';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { fontFamilies, useTheme } from './theme';
+
+/** For formulas and their names. These keyboards bypass Telex, which turns `w` into `ư`. */
+export const ASCII_INPUT_PROPS = {
+  keyboardType: Platform.OS === 'ios' ? 'ascii-capable' : 'visible-password',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+} as const;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;

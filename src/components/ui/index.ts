@@ -1,4 +1,5 @@
 export { ActionMenu, ActionSheet, type MenuAction } from './ActionMenu';
+export { ActionTiles } from './ActionTiles';
 export { Badge, PendingMark } from './Badge';
 export { Banner } from './Banner';
 export { Button, type ButtonProps } from './Button';
@@ -27,7 +28,7 @@ export { Column, Row } from './Stack';
 export { Stepper } from './Stepper';
 export { Checkbox, Switch, SwitchRow } from './Switch';
 export { Text } from './Text';
-export { TextField, type TextFieldProps } from './TextField';
+export { ASCII_INPUT_PROPS, TextField, type TextFieldProps } from './TextField';
 export * from './theme';
 export { Touchable } from './Touchable';
 export { useConfirm, useToast, type ConfirmOptions, type ToastOptions } from './uiContext';

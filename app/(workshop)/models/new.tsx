@@ -1,0 +1,1 @@
+export { ModelEditorScreen as default } from '../../../src/components/models/ModelEditorScreen';

@@ -1,0 +1,1 @@
+export { SystemDetailScreen as default } from '../../../../src/components/catalog/SystemDetailScreen';

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { evaluateModel, findUsedNames } from '../../services/calculation/door';
+import { DoorElevation } from '../drawing';
+import { Card, Column, NumberField, Row, RowGroup, spacing, SwitchRow } from '../ui';
+import type { ModelPreview, TestSize } from './editorTypes';
+
+const FIELD_WIDTH = 124;
+const DRAWING_HEIGHT = 148;
+
+interface TestSizeCardProps {
+  preview: ModelPreview;
+  testSize: TestSize;
+  onChange: (testSize: TestSize) => void;
+}
+
+/** The model's drawing, beside the size at which the editor evaluates its formulas. */
+export function TestSizeCard({ preview, testSize, onChange }: TestSizeCardProps): ReactElement {
+  const { t } = useTranslation();
+  const drawingWidth = useWindowDimensions().width - 2 * spacing.lg - FIELD_WIDTH - 3 * spacing.sm;
+  const usesDirection = findUsedNames(preview.model, preview.system).has('opensinward');
+  return (
+    <>
+      <Row align="stretch">
+        <Card style={styles.drawing}>
+          <DoorElevation
+            elevation={evaluateModel(preview).elevation}
+            width={drawingWidth}
+            height={DRAWING_HEIGHT}
+            showDimensions
+            accessibilityLabel={t('models.editor.tabs.layout')}
+          />
+        </Card>
+        <Column gap="sm" justify="space-between" style={styles.fields}>
+          <NumberField
+            kind="length"
+            size="large"
+            label={t('models.editor.testWidth')}
+            value={testSize.widthText ?? String(preview.widthMm)}
+            onChangeText={(widthText) => onChange({ ...testSize, widthText })}
+          />
+          <NumberField
+            kind="length"
+            size="large"
+            label={t('models.editor.testHeight')}
+            value={testSize.heightText ?? String(preview.heightMm)}
+            onChangeText={(heightText) => onChange({ ...testSize, heightText })}
+          />
+        </Column>
+      </Row>
+      {usesDirection && (
+        <RowGroup>
+          <SwitchRow
+            label={t('models.editor.testInward')}
+            value={testSize.opensInward}
+            onChange={(opensInward) => onChange({ ...testSize, opensInward })}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 0 },
+  fields: { width: FIELD_WIDTH },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { Icon, type IconComponent } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { createThemedStyles, radius, spacing } from './theme';
+import { Touchable } from './Touchable';
+
+interface TileAction {
+  label: string;
+  icon: IconComponent;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+/** A row of up to four shortcuts inside a summary card. */
+export function ActionTiles({ actions }: { actions: readonly TileAction[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row align="stretch">
+      {actions.map(({ label, icon, onPress, disabled }) => (
+        <Touchable key={label} disabled={disabled} onPress={onPress} style={styles.tile}>
+          <Icon icon={icon} size={22} color="primary" />
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="primary"
+            align="center"
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingTop: 10,
+    paddingBottom: spacing.sm,
+    borderRadius: radius.input,
+    backgroundColor: colors.primarySurface,
+  },
+  label: { fontSize: 12 },
+}));
