@@ -1,0 +1,121 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+
+import { buildCalculatedDoor, buildModelWithRail } from '../../../dev/testing/calculatedDoors';
+import { buildModel, buildProject, buildRule } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+const WAIT = { timeout: 20_000 };
+
+async function openForm(path, options) {
+  const setup = await renderApp({ location: `/projects/project-1/doors/${path}`, ...options });
+  await screen.findByLabelText('Width (mm)', {}, WAIT);
+  return setup;
+}
+
+const openNewDoor = (options) => openForm('new?modelId=model-1', options);
+const openSavedDoor = (records) =>
+  openForm('door-1/edit', { records: { doors: [buildCalculatedDoor()], ...records } });
+const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const expectDoors = (workshop, expected) =>
+  waitFor(() => expect(workshop.list('doors')).toMatchObject(expected), WAIT);
+
+function typeSize(width, height) {
+  typeText('Width (mm)', width);
+  typeText('Height (mm)', height);
+}
+
+describe('a new door', () => {
+  it('shows the cut lengths and the price while it is typed', async () => {
+    await openNewDoor();
+    typeSize('1200', '2000');
+    expect(await screen.findByRole('listitem', { name: 'Rail' })).toHaveTextContent(/1200×2/);
+    expect(screen.getByText('768,000 ₫')).toBeTruthy();
+  });
+
+  it('is saved once after a double tap, with one haptic', async () => {
+    const playSuccessHaptic = jest.fn();
+    const { workshop } = await openNewDoor({
+      prepare: ({ services }) => Object.assign(services, { playSuccessHaptic }),
+    });
+    typeSize('1200', '2000');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await expectDoors(workshop, [{ label: 'V1', widthMm: 1200, price: 768_000 }]);
+    expect(playSuccessHaptic).toHaveBeenCalledTimes(1);
+  });
+
+  it('is followed by a blank door with the next label on "Save and add another"', async () => {
+    const { workshop } = await openNewDoor();
+    typeSize('1200', '2000');
+    await pressButton('Save and add another');
+    await screen.findByText('V2 · Fixed frame');
+    expect(screen.getByLabelText('Width (mm)')).toHaveDisplayValue('');
+    typeSize('900', '2000');
+    await pressButton('Save');
+    await expectDoors(workshop, [{ label: 'V1' }, { label: 'V2', widthMm: 900, sortIndex: 1 }]);
+  });
+
+  it('keeps its input when the device cannot store it', async () => {
+    const { services } = await openNewDoor();
+    typeSize('1200', '2000');
+    services.storage.capacity = 0;
+    await pressButton('Save');
+    expect(await screen.findByText(/Not saved/)).toBeTruthy();
+    expect(screen.getByLabelText('Width (mm)')).toHaveDisplayValue('1200');
+  });
+
+  it('is refused by name past the piece limit', async () => {
+    await openNewDoor({
+      records: { models: [buildModel({ rules: [buildRule({ countExpr: '201' })] })] },
+    });
+    typeSize('1200', '2000');
+    typeText('Quantity', '999');
+    await pressButton('Save');
+    expect(await screen.findByText(/200,000/)).toBeTruthy();
+  });
+
+  it('gives the room of the options to the cut lengths while the keyboard is open', async () => {
+    await openNewDoor();
+    fireEvent(screen.getByLabelText('Width (mm)'), 'focus');
+    const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 300 };
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+    expect(screen.queryByLabelText('Quantity')).toBeNull();
+    await act(async () => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates }));
+    expect(screen.getByLabelText('Quantity')).toBeTruthy();
+  });
+});
+
+describe('a saved door', () => {
+  it("keeps what is typed when a colleague's change arrives", async () => {
+    const { workshop, fakeApi } = await openSavedDoor();
+    typeText('Height (mm)', '2100');
+    workshop.save('doors', [buildCalculatedDoor({ widthMm: 1300 })]);
+    fakeApi.announceRevisions();
+    await screen.findByText('This door was just changed on another phone.', {}, WAIT);
+    expect(screen.getByLabelText('Width (mm)')).toHaveDisplayValue('1200');
+    expect(screen.getByLabelText('Height (mm)')).toHaveDisplayValue('2100');
+  });
+
+  it('shows the old and new length before it changes in production', async () => {
+    const { workshop } = await openSavedDoor({
+      projects: [buildProject({ status: 'inProduction' })],
+    });
+    typeText('Width (mm)', '1190');
+    await pressButton('Save');
+    expect(await screen.findByLabelText('Rail: from 1200 to 1190')).toBeTruthy();
+    expect(workshop.list('doors')).toMatchObject([{ widthMm: 1200 }]);
+    await pressButton('Save new sizes');
+    await expectDoors(workshop, [{ widthMm: 1190 }]);
+  });
+
+  it('can keep its lengths when only the quantity is edited under new formulas', async () => {
+    const { workshop } = await openSavedDoor({ models: [buildModelWithRail('W-10')] });
+    typeText('Quantity', '2');
+    await pressButton('Save');
+    await pressButton('Save and keep old sizes');
+    await expectDoors(workshop, [{ qty: 2, parts: [{ lengthMm: 1200 }, { lengthMm: 2000 }] }]);
+  });
+});

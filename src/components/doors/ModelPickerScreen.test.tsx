@@ -1,0 +1,26 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildModelWithRail } from '../../../dev/testing/calculatedDoors';
+import { buildModel, buildSystem } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+async function openPicker(records) {
+  await renderApp({ location: '/projects/project-1/pick-model', records });
+  await screen.findByText('Choose a model', {}, { timeout: 20_000 });
+}
+
+it('leads to the library and the Catalog when no model is active', async () => {
+  await openPicker({ models: [buildModel({ active: false })] });
+  expect(await screen.findByRole('button', { name: 'Add from library' })).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Open Catalog' })).toBeTruthy();
+});
+
+it('offers calibration for a model with a missing constant', async () => {
+  const constants = [{ name: 'gapMm', label: 'Gap', value: null, calibration: null }];
+  await openPicker({
+    systems: [buildSystem({ constants })],
+    models: [buildModelWithRail('W-gapMm')],
+  });
+  fireEvent.press(await screen.findByText('Fixed frame'));
+  expect(await screen.findByRole('button', { name: 'Measure a sample door' })).toBeTruthy();
+});

@@ -1,0 +1,41 @@
+import { buildCatalog, buildDoor, buildModel, buildSystem } from '../../../dev/testing/factories';
+import { createDraft, createEditDraft, openDraft } from './openDraft';
+
+const door = buildDoor({ revision: 4 });
+const editDraft = createEditDraft(door, 'vi');
+
+function open(input) {
+  return openDraft({
+    catalog: buildCatalog(),
+    records: { model: buildModel(), system: buildSystem() },
+    lastChoices: null,
+    language: 'vi',
+    createId: () => 'new-id',
+    door: null,
+    doors: [],
+    ...input,
+  });
+}
+
+it('keeps the revision at which a restored edit was opened', () => {
+  const storedDraft = { ...editDraft, values: { ...editDraft.values, widthMm: '13' } };
+  expect(open({ storedDraft, door: { ...door, revision: 9 } })).toMatchObject({
+    isRestored: true,
+    draft: { baseRevision: 4, values: { widthMm: '13' } },
+  });
+});
+
+it('ignores an edit draft that equals the stored door', () => {
+  expect(open({ storedDraft: editDraft, door: { ...door, revision: 9 } })).toMatchObject({
+    isRestored: false,
+    draft: { baseRevision: 9 },
+  });
+});
+
+it('ignores the draft of a new door that was saved before the app closed', () => {
+  const storedDraft = createDraft(door.id, null, editDraft.values);
+  expect(open({ storedDraft, doors: [door] }).draft).toMatchObject({
+    doorId: 'new-id',
+    values: { widthMm: '' },
+  });
+});
