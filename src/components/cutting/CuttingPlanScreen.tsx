@@ -4,33 +4,25 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCuttingPlans } from '../../hooks/useCuttingPlans';
-import { useProject } from '../../hooks/useProjects';
 import { useWorkshop } from '../../hooks/useWorkshop';
-import { Button, NotFoundState, Screen, useToast } from '../ui';
+import type { Project } from '../../services/api/records';
+import { ProjectGate } from '../projects/ProjectGate';
+import { Button, Screen, useToast } from '../ui';
 import { PlanChips } from './PlanChips';
 import { PlanList } from './PlanList';
 import { PlanningFallback } from './PlanningFallback';
 
-export function CuttingPlanScreen(): ReactElement {
+function ProjectCuttingPlan({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const toast = useToast();
-  const params = useLocalSearchParams<{ projectId: string; plan?: string }>();
-  const { projectId } = params;
-  const project = useProject(projectId);
+  const params = useLocalSearchParams<{ plan?: string }>();
+  const projectId = project.id;
   const { kerfMm } = useWorkshop();
   const view = useCuttingPlans(projectId);
   const [selectedKey, setSelectedKey] = useState(params.plan);
   const { plans, status } = view;
   const plan = plans.find(({ key }) => key === selectedKey) ?? plans[0];
-
-  if (!project) {
-    return (
-      <Screen title={t('cutting.title')}>
-        <NotFoundState />
-      </Screen>
-    );
-  }
 
   const header = {
     title: t('cutting.title'),
@@ -88,5 +80,14 @@ export function CuttingPlanScreen(): ReactElement {
         onSelectPlan={setSelectedKey}
       />
     </Screen>
+  );
+}
+
+export function CuttingPlanScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ProjectGate title={t('cutting.title')}>
+      {(project) => <ProjectCuttingPlan project={project} />}
+    </ProjectGate>
   );
 }

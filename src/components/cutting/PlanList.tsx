@@ -41,7 +41,7 @@ export function PlanList({
     switch (item.kind) {
       case 'summary':
         return progress === null ? (
-          <PlanSummary plan={plan} />
+          <PlanSummary projectId={projectId} plan={plan} />
         ) : (
           <PlanningProgress progress={progress} />
         );

@@ -3,16 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useLanguage } from '../../hooks/useLanguage';
+import { useIsPending } from '../../hooks/useSyncStatus';
 import type { ProfilePlan } from '../../services/calculation/planning';
 import { formatDecimal, formatInteger } from '../../utils';
 import { formatMetres, joinDetails } from '../../utils/formatMeasures';
-import { Badge, Card, Column, ProgressBar, Row, Text } from '../ui';
+import { Badge, Card, Column, PendingMark, ProgressBar, Row, Text } from '../ui';
 import { Figure } from './Figure';
 import { formatProfileTitle } from './labels';
 
-export function PlanSummary({ plan }: { plan: ProfilePlan }): ReactElement {
+export function PlanSummary({
+  projectId,
+  plan,
+}: {
+  projectId: string;
+  plan: ProfilePlan;
+}): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isPending = useIsPending(projectId);
   const { barCount, cutBarCount, stock } = plan;
   const progressText = t('cutting.summary.cutProgress', { cutCount: cutBarCount, barCount });
   return (
@@ -56,6 +64,7 @@ export function PlanSummary({ plan }: { plan: ProfilePlan }): ReactElement {
           <Text variant="caption" color="textMuted" tabular>
             {progressText}
           </Text>
+          {isPending && <PendingMark />}
         </Row>
       )}
     </Card>

@@ -1,10 +1,9 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CuttingPlansView } from '../../hooks/useCuttingPlans';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { ErrorState, LoadingState } from '../ui';
+import { ErrorState } from '../ui';
 import { NoDoorsState } from './NoDoorsState';
 import { PlanningProgress } from './PlanningProgress';
 
@@ -15,7 +14,7 @@ interface PlanningFallbackProps {
   emptyMessage: string;
 }
 
-/** Says why a screen that rests on the cutting plans has nothing to list. */
+/** Says why a screen of a loaded project has no cutting plans to list. */
 export function PlanningFallback({
   projectId,
   view,
@@ -24,31 +23,14 @@ export function PlanningFallback({
 }: PlanningFallbackProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  switch (view.status) {
-    case 'loading':
-      return <LoadingState />;
-    case 'unavailable':
-      return (
-        <ErrorState
-          icon={CloudOff}
-          title={t('projects.detail.unavailableTitle')}
-          message={t('projects.detail.unavailableMessage')}
-          onRetry={view.retry}
-        />
-      );
-    case 'planning':
-      return <PlanningProgress progress={view.progress} />;
-    case 'failed':
-      return (
-        <ErrorState
-          title={t('cutting.planning.failedTitle')}
-          message={
-            view.error === null ? t('cutting.planning.refused') : getErrorMessage(view.error)
-          }
-          onRetry={view.retry}
-        />
-      );
-    case 'ready':
-      return <NoDoorsState projectId={projectId} title={emptyTitle} message={emptyMessage} />;
-  }
+  if (view.status === 'planning') return <PlanningProgress progress={view.progress} />;
+  if (view.status !== 'failed')
+    return <NoDoorsState projectId={projectId} title={emptyTitle} message={emptyMessage} />;
+  return (
+    <ErrorState
+      title={t('cutting.planning.failedTitle')}
+      message={view.error === null ? t('cutting.planning.refused') : getErrorMessage(view.error)}
+      onRetry={view.retry}
+    />
+  );
 }

@@ -1,28 +1,20 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMaterials } from '../../hooks/useMaterials';
-import { useProject } from '../../hooks/useProjects';
+import type { Project } from '../../services/api/records';
 import { PlanningFallback } from '../cutting/PlanningFallback';
-import { Button, NotFoundState, Screen } from '../ui';
+import { ProjectGate } from '../projects/ProjectGate';
+import { Button, Screen } from '../ui';
 import { MaterialsList } from './MaterialsList';
 
-export function MaterialsScreen(): ReactElement {
+function ProjectMaterials({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  const project = useProject(projectId);
+  const projectId = project.id;
   const view = useMaterials(projectId);
-
-  if (!project) {
-    return (
-      <Screen title={t('materials.title')}>
-        <NotFoundState />
-      </Screen>
-    );
-  }
 
   const header = {
     title: t('materials.title'),
@@ -60,5 +52,14 @@ export function MaterialsScreen(): ReactElement {
         purchaseCost={view.purchaseCost}
       />
     </Screen>
+  );
+}
+
+export function MaterialsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ProjectGate title={t('materials.title')}>
+      {(project) => <ProjectMaterials project={project} />}
+    </ProjectGate>
   );
 }

@@ -1,6 +1,6 @@
 import type { PlannedPiece } from '../api/records';
 import { type Callout, drawCallouts } from './callouts';
-import { type Box, getCenter, getHeight, getWidth, traceBox, traceLine } from './geometry';
+import { type Box, clamp, getCenter, getHeight, getWidth, traceBox, traceLine } from './geometry';
 import { tracePiece } from './piece';
 import type { Drawing, Paint, Shape, TextShape } from './shapes';
 import { estimateTextWidth } from './textMetrics';
@@ -71,7 +71,7 @@ function drawInnerLabels(piece: BarPiece, box: Box, fontScale: number): TextShap
 }
 
 /**
- * Draws a stock bar to scale over `options.width`, with all that is not a piece hatched. Labels
+ * Draws a stock bar to scale over `options.width`, with its offcut hatched. Labels
  * that do not fit their piece go underneath, so the drawing's height depends on its content.
  */
 export function drawBar(bar: Bar, { width, fontScale = 1 }: BarOptions): Drawing {
@@ -81,9 +81,23 @@ export function drawBar(bar: Bar, { width, fontScale = 1 }: BarOptions): Drawing
   if (getWidth(stock) <= 0) return { width, height, shapes: [] };
 
   const scale = getWidth(stock) / bar.stockLengthMm;
+  const usedMm = bar.pieces.reduce((sumMm, piece) => sumMm + piece.lengthMm + bar.kerfMm, 0);
+  // The hatching starts under the last piece, to reach behind its mitre.
+  const offcutLeft = clamp(stock.left + usedMm * scale - MITRE_SLANT, stock.left, stock.right);
   const shapes: Shape[] = [
-    { kind: 'path', data: traceBox(stock), fill: 'background' },
-    { kind: 'path', data: traceHatching(stock), stroke: 'hatch', strokeWidth: STROKE_WIDTH },
+    {
+      kind: 'path',
+      data: traceBox(stock),
+      fill: 'background',
+      stroke: 'frame',
+      strokeWidth: STROKE_WIDTH,
+    },
+    {
+      kind: 'path',
+      data: traceHatching({ ...stock, left: offcutLeft }),
+      stroke: 'hatch',
+      strokeWidth: STROKE_WIDTH,
+    },
   ];
   const callouts: Callout[] = [];
   let previousCallout: Callout | undefined;

@@ -2,7 +2,7 @@ export { createCutMarks, formatBarNumbers, getBarYieldPct, isBarCut } from './ba
 export { getProfilePlans } from './getProfilePlans';
 export { getCutColor, getProfileColorKey, groupPieces } from './groupPieces';
 export { optimizeCutsCached } from './optimizeCutsCached';
-export { countPieces, getPieceKey, mergeEqualPieces } from './pieces';
+export { addToTally, countPieces, getPieceKey, mergeEqualPieces, type PieceTally } from './pieces';
 export { planProject, planRemainingPieces } from './planRemainingPieces';
 export type {
   BarGroup,
