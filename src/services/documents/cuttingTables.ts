@@ -1,4 +1,5 @@
 import { formatDecimal } from '../../utils';
+import { formatAngles, formatWeight, joinDetails } from '../../utils/formatMeasures';
 import type { CountedPiece } from '../calculation/planning';
 import { addToTally, type PieceTally } from '../calculation/planning/pieces';
 import { drawBar } from '../drawing';
@@ -16,7 +17,7 @@ import {
   splitIntoPairs,
   type Table,
 } from './layout';
-import { formatAngles, formatWeight, joinDetails, type Locale } from './locale';
+import type { Locale } from './locale';
 import type { CuttingRow, CuttingTable } from './types';
 
 /** Lists two pieces side by side. */

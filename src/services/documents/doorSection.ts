@@ -1,3 +1,4 @@
+import { formatSize, joinDetails } from '../../utils/formatMeasures';
 import { drawElevation } from '../drawing';
 import { layOutDoorTables } from './doorTables';
 import {
@@ -14,7 +15,7 @@ import {
   PAGE_WIDTH_PX,
   type Section,
 } from './layout';
-import { formatSize, joinDetails, type Locale } from './locale';
+import type { Locale } from './locale';
 import type { DoorSheet } from './types';
 
 const MIN_ELEVATION_HEIGHT_PX = 200;

@@ -1,4 +1,5 @@
 import { formatPlainDecimal, roundHalfUp, toFraction } from '../../utils';
+import { formatAngles, formatSize } from '../../utils/formatMeasures';
 import { drawAngleIcon, type EndAngles } from '../drawing';
 import { MAX_MEASURE_DECIMALS } from '../limits';
 import { createCheckColumn } from './columns';
@@ -14,7 +15,7 @@ import {
   type Table,
   type TableColumn,
 } from './layout';
-import { formatAngles, formatSize, type Locale } from './locale';
+import type { Locale } from './locale';
 import type { DoorSheet } from './types';
 
 type AccessoryPair = readonly (DoorSheet['accessories'][number] | undefined)[];

@@ -1,7 +1,8 @@
+import { formatArea, formatSize } from '../../utils/formatMeasures';
 import type { GlassMaterial, PaneMaterial } from '../calculation/materials';
 import { createCheckColumn, createTableHeading } from './columns';
 import { layOutTable, type Table } from './layout';
-import { formatArea, formatSize, type Locale } from './locale';
+import type { Locale } from './locale';
 
 export function getGlassTitle({ name }: GlassMaterial, { t }: Locale): string {
   return name ?? t('documents.glass.unspecified');

@@ -1,6 +1,7 @@
 import { Fraction, toFraction } from '../../utils';
-import { formatWeight, joinDetails, type Locale } from './locale';
-import type { BarOrder, OrdersInput } from './types';
+import { formatWeight, joinDetails } from '../../utils/formatMeasures';
+import type { Locale } from './locale';
+import type { BarOrder, OrderItems } from './types';
 
 const ORDER_KINDS = ['aluminum', 'upvc', 'steel', 'glass', 'accessories'] as const;
 
@@ -8,7 +9,7 @@ const ORDER_KINDS = ['aluminum', 'upvc', 'steel', 'glass', 'accessories'] as con
 export type OrderKind = (typeof ORDER_KINDS)[number];
 
 /** Returns the kinds of which the project needs anything. */
-export function listOrderKinds({ bars, glass, accessories }: OrdersInput): OrderKind[] {
+export function listOrderKinds({ bars, glass, accessories }: OrderItems): OrderKind[] {
   const items = { ...bars, glass, accessories };
   return ORDER_KINDS.filter((kind) => items[kind].length > 0);
 }

@@ -1,7 +1,8 @@
 import { formatPlainDecimal } from '../../utils';
+import { formatSize, joinDetails } from '../../utils/formatMeasures';
 import type { Language } from '../api/records';
 import { describeGlassTotal, getGlassTitle, sortPanes } from './glassTables';
-import { createLocale, formatSize, formatTimestamp, joinDetails, type Locale } from './locale';
+import { createLocale, formatTimestamp, type Locale } from './locale';
 import { describeBarTotal, describeOversizePieces, type OrderKind } from './orderKinds';
 import type { OrdersInput } from './types';
 

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../utils/formatMeasures';
 import {
   type Box,
   createColumns,
@@ -7,7 +8,7 @@ import {
   createStack,
   createText,
 } from './layout';
-import { formatTimestamp, joinDetails, type Locale } from './locale';
+import { formatTimestamp, type Locale } from './locale';
 import type { DocumentHeading } from './types';
 
 const LOGO_SIZE_PX = 56;

@@ -13,6 +13,7 @@ import type {
   CuttingTable,
   DocumentHeading,
   DoorSheet,
+  OrderItems,
   OrdersInput,
   ProductionInput,
 } from './types';
@@ -110,8 +111,7 @@ export function buildProductionInput(source: ProductionSource): ProductionInput 
   };
 }
 
-export function buildOrdersInput(source: ProductionSource): OrdersInput {
-  const { profiles, glass, accessories } = summarizeMaterials(source.doors, source.plans);
+export function buildOrderItems({ profiles, glass, accessories }: Materials): OrderItems {
   const listBars = (material: ProfileMaterial): BarOrder[] =>
     profiles
       .filter(({ profile }) => profile.material === material)
@@ -128,9 +128,13 @@ export function buildOrdersInput(source: ProductionSource): OrdersInput {
         })),
       }));
   return {
-    heading: buildHeading(source),
     bars: { aluminum: listBars('aluminum'), upvc: listBars('upvc'), steel: listBars('steel') },
     glass,
     accessories,
   };
+}
+
+export function buildOrdersInput(source: ProductionSource): OrdersInput {
+  const materials = summarizeMaterials(source.doors, source.plans);
+  return { heading: buildHeading(source), ...buildOrderItems(materials) };
 }

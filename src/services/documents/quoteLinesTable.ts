@@ -1,4 +1,5 @@
 import { formatDecimal, formatInteger } from '../../utils';
+import { formatSize, joinDetails } from '../../utils/formatMeasures';
 import type { QuoteLine } from '../api/records';
 import { drawElevation } from '../drawing';
 import {
@@ -9,7 +10,7 @@ import {
   layOutTable,
   type Table,
 } from './layout';
-import { formatSize, joinDetails, type Locale } from './locale';
+import type { Locale } from './locale';
 
 const PICTURE_HEIGHT_PX = 72;
 const DIGIT_WIDTH_PX = 7;

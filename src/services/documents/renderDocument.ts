@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
 
+import { joinDetails } from '../../utils/formatMeasures';
 import type { Language } from '../api/records';
 import { createPdfFileName } from './fileName';
 import { renderPages, type Section } from './layout';
-import { createLocale, joinDetails, type Locale } from './locale';
+import { createLocale, type Locale } from './locale';
 import { createOrderSections } from './orderSections';
 import {
   createCuttingSections,

@@ -7,9 +7,6 @@ import type { AccessoryMaterial, GlassMaterial } from '../calculation/materials'
 import type { CountedPiece, ReassignedPiece, StockSettings } from '../calculation/planning';
 import type { BarPiece, EndAngles } from '../drawing';
 
-export const DOCUMENT_KINDS = ['quote', 'production', 'orders', 'full'] as const;
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
-
 /** What the top of every page says. */
 export interface DocumentHeading {
   workshop: { name: string; address: string; phone: string };
@@ -93,13 +90,16 @@ export interface BarOrder {
   oversizePieces: { lengthMm: number; pieceCount: number }[];
 }
 
-/** For suppliers: no money and no client. */
-export interface OrdersInput {
-  heading: DocumentHeading;
+export interface OrderItems {
   /** Aluminum, uPVC and steel come from different suppliers. */
   bars: Record<ProfileMaterial, BarOrder[]>;
   glass: GlassMaterial[];
   accessories: AccessoryMaterial[];
+}
+
+/** For suppliers: no money and no client. */
+export interface OrdersInput extends OrderItems {
+  heading: DocumentHeading;
 }
 
 export type DocumentInput =

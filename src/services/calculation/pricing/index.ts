@@ -2,10 +2,10 @@ export { calculatePrice, calculateVat, multiplyAmount, sumAmounts } from './amou
 export { type BarUsages, collectBarDemands, planBarUsages } from './barShares';
 export { getBilledAreaM2, getLineAreaM2, getOverridePrice } from './billedArea';
 export { isMissingFromCatalog } from './missingPrices';
-export { estimateDoorPrice } from './priceDoor';
+export { calculateSetPrice, estimateDoorPrice } from './priceDoor';
 export { priceDoors, priceDoorsWithBarUsages } from './priceDoors';
 export { calculateBarCost } from './profilePrice';
-export { calculateProfit, calculateProfitAfterPurchase } from './profit';
+export { calculateMarkupPct, calculateProfit, calculateProfitAfterPurchase } from './profit';
 export { calculateProjectTotals, type ProjectTerms, type ProjectTotals } from './totals';
 export type {
   CostComponents,

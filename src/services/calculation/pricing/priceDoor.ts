@@ -11,6 +11,14 @@ import { calculateCostComponents } from './doorCost';
 import { findMissingPrices } from './missingPrices';
 import type { DoorPricing, PriceableDoor } from './types';
 
+/** Returns the door's price override if it has one, else `cost` plus the margin. */
+export function calculateSetPrice(
+  door: PriceableDoor,
+  { cost, marginPct }: { cost: number | null; marginPct: number },
+): number | null {
+  return getOverridePrice(door) ?? (cost === null ? null : calculatePrice({ cost, marginPct }));
+}
+
 export function priceDoor(
   door: PriceableDoor,
   marginPct: number,
@@ -19,8 +27,7 @@ export function priceDoor(
   const components = calculateCostComponents(door, barUsages);
   const unlimitedCost = sumAmounts(Object.values(components));
   const cost = discardIfOverLimit(unlimitedCost);
-  const unlimitedPrice =
-    getOverridePrice(door) ?? (cost === null ? null : calculatePrice({ cost, marginPct }));
+  const unlimitedPrice = calculateSetPrice(door, { cost, marginPct });
   const isAmountOverLimit = exceedsAmountLimit(multiplyAmount(unlimitedPrice, door.qty));
   const price = isAmountOverLimit ? null : unlimitedPrice;
   return {

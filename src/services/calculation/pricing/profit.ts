@@ -1,3 +1,4 @@
+import { roundHalfUp, toFraction } from '../../../utils';
 import { sumAmounts } from './amounts';
 import type { ProjectTotals } from './totals';
 import type { PricedDoors } from './types';
@@ -27,4 +28,9 @@ export function calculateProfit(input: ProfitInput): number | null {
     ...input,
     purchaseCost: input.pricing.components.profiles,
   });
+}
+
+/** Returns `profit` as a markup on `cost`, to one decimal. Null when either is missing or `cost` is 0. */
+export function calculateMarkupPct(profit: number | null, cost: number | null): number | null {
+  return profit === null || !cost ? null : roundHalfUp(toFraction(profit).mul(100).div(cost), 1);
 }

@@ -46,7 +46,6 @@ export const quote: typeof vietnamese = {
   },
   margin: {
     title: 'Margin on cost',
-    label: 'Margin on cost (%)',
     hint: 'Price = cost + this margin. It leaves doors with a price of their own unchanged.',
   },
   line: {
@@ -76,7 +75,7 @@ export const quote: typeof vietnamese = {
     title: 'Discount',
     adjustment: 'Adjustment',
     percentTitle: 'Discount {{percent}}%',
-    agreedNote: 'From the agreed total',
+    agreedTitle: 'Discount to the agreed total',
     add: 'Discount or agreed total',
     mode: 'Kind of discount',
     modes: { amount: 'Amount', percent: 'Percent', agreedTotal: 'Agreed total' },
@@ -98,12 +97,10 @@ export const quote: typeof vietnamese = {
     transport: 'Transport',
     installation: 'Installation',
     remove: 'Remove this line',
-    removed: '{{label}} removed',
   },
   vat: 'VAT {{percent}}%',
   revisions: {
     title: 'Exported quotes',
-    number: 'No. {{number}}',
     note: 'This quote stays the same when prices or doors change.',
   },
 };

@@ -44,7 +44,6 @@ export const quote = {
   },
   margin: {
     title: 'Lãi trên giá vốn',
-    label: 'Lãi trên giá vốn (%)',
     hint: 'Giá bán = giá vốn + phần lãi này. Không áp dụng cho cửa đã đặt giá riêng.',
   },
   line: {
@@ -74,7 +73,7 @@ export const quote = {
     title: 'Chiết khấu',
     adjustment: 'Điều chỉnh',
     percentTitle: 'Chiết khấu {{percent}}%',
-    agreedNote: 'Theo tổng đã chốt',
+    agreedTitle: 'Chiết khấu theo tổng đã chốt',
     add: 'Chiết khấu hoặc chốt giá',
     mode: 'Cách giảm giá',
     modes: { amount: 'Số tiền', percent: 'Phần trăm', agreedTotal: 'Chốt tổng' },
@@ -96,12 +95,10 @@ export const quote = {
     transport: 'Vận chuyển',
     installation: 'Lắp đặt',
     remove: 'Xóa khoản này',
-    removed: 'Đã xóa {{label}}',
   },
   vat: 'VAT {{percent}}%',
   revisions: {
     title: 'Báo giá đã xuất',
-    number: 'Số {{number}}',
     note: 'Bản này không đổi khi bạn sửa giá hay sửa cửa.',
   },
 };

@@ -1,0 +1,36 @@
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Project } from '../../services/api/records';
+import { SampleDoor } from '../projects/SampleDoor';
+import { EmptyState, Screen } from '../ui';
+import { RevisionList } from './RevisionList';
+
+/** Quotes exported before the doors were deleted stay reachable. */
+export function NoDoorsScreen({
+  title,
+  project,
+}: {
+  title: string;
+  project: Project;
+}): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <Screen title={title} subtitle={project.name}>
+      <EmptyState
+        illustration={<SampleDoor height={200} />}
+        title={t('quote.empty.title')}
+        message={t('quote.empty.message')}
+        action={{
+          label: t('quote.empty.action'),
+          icon: Plus,
+          onPress: () => router.navigate(`/projects/${project.id}/pick-model`),
+        }}
+      />
+      <RevisionList projectId={project.id} />
+    </Screen>
+  );
+}
