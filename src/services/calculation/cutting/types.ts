@@ -13,7 +13,7 @@ export interface CuttingProblem {
 export interface CuttingOptions {
   /** Aborting rejects with an error whose `name` is `AbortError`. */
   signal?: AbortSignal;
-  /** Receives increasing fractions from 0 to 1. The last call passes 1. */
+  /** Receives fractions from 0 to 1 that never decrease. The last call passes 1. */
   onProgress?: (fraction: number) => void;
 }
 
