@@ -50,3 +50,9 @@ def stored(client):
 @pytest.fixture
 def foreign(foreign_client):
     return StoredRecords(foreign_client)
+
+
+@pytest.fixture(autouse=True)
+def reset_file_storage(settings):
+    """Assigning the setting makes Django create a new, empty in-memory storage."""
+    settings.STORAGES = {**settings.STORAGES}

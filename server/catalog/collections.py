@@ -22,7 +22,6 @@ from sync.writes import WorkshopWrite
 CatalogT = TypeVar("CatalogT", bound=CatalogRecord)
 
 REFERRING_MODELS: list[type[ReferringRecord]] = [Door, DoorModel, AccessorySet]
-SYSTEM_CHILD_MODELS: list[type[CatalogRecord]] = [Profile, DoorModel]
 
 
 def reject_if_in_use(write: WorkshopWrite, records: Sequence[CatalogRecord]) -> None:
@@ -44,20 +43,16 @@ class SystemCollection(DeletableCollection[ProfileSystem]):
     """A system is deleted and restored with its profiles and models."""
 
     def delete_live_record(self, write: WorkshopWrite, record: ProfileSystem) -> None:
-        profiles, models = (
-            list(model.select_live(write.workshop.id).filter(system=record))
-            for model in SYSTEM_CHILD_MODELS
-        )
+        profiles = list(Profile.objects.filter(system=record, deleted_at=None))
+        models = list(DoorModel.objects.filter(system=record, deleted_at=None))
         reject_if_in_use(write, [record, *profiles, *models])
         for records in ([record], profiles, models):
             mark_deleted(write, records)
 
     def restore_deleted_record(self, write: WorkshopWrite, record: ProfileSystem) -> None:
         # The children that went with the system carry the revision of its deletion.
-        profiles, models = (
-            list(model._default_manager.filter(system=record, revision=record.revision))
-            for model in SYSTEM_CHILD_MODELS
-        )
+        profiles = list(Profile.objects.filter(system=record, revision=record.revision))
+        models = list(DoorModel.objects.filter(system=record, revision=record.revision))
         for records in ([record], profiles, models):
             unmark_deleted(write, records)
         resolve_references(write, models)

@@ -1,14 +1,16 @@
 import os
+from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
+from django.urls import path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 http_application = get_asgi_application()
 
 # The consumer imports models, which need the application registry that the call above loads.
-from sync.consumers import websocket_urlpatterns  # noqa: E402
+from sync.consumers import SyncConsumer  # noqa: E402
 
-application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
-)
+# django-stubs types `path` for HTTP views only.
+socket_routes: list[Any] = [path("sync/socket", SyncConsumer.as_asgi())]  # type: ignore[arg-type]
+application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(socket_routes)})

@@ -3,9 +3,12 @@
 from collections.abc import Iterator
 from typing import Any
 
+from django.core.exceptions import RequestDataTooBig
 from rest_framework import exceptions, status
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
+
+from config.limits import MAX_REQUEST_BYTES
 
 # A field error with one of these codes also becomes the code of the whole reply.
 LIMIT_CODES = {
@@ -86,6 +89,8 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
     # rest_framework.views imports the default permission classes, which import this module.
     from rest_framework.views import exception_handler
 
+    if isinstance(error, RequestDataTooBig):
+        error = TooLargeError("request_too_large", f"The body exceeds {MAX_REQUEST_BYTES} bytes.")
     response = exception_handler(error, context)
     if response is None:
         return None

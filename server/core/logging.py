@@ -16,7 +16,7 @@ class RedactingFormatter(logging.Formatter):
 
     def formatException(self, exc_info: Any) -> str:  # noqa: N802
         error_type, _, trace = exc_info
-        return "".join(traceback.format_tb(trace)) + error_type.__qualname__
+        return "".join(traceback.format_tb(trace)) + str(error_type.__qualname__)
 
 
 class RequestLogMiddleware:

@@ -21,7 +21,7 @@ def queue_mail(task: "Task[..., None]", **arguments: Any) -> None:
 
     def publish_task() -> None:
         try:
-            task.apply_async(kwargs=arguments, kwargsrepr="(redacted)")
+            task.apply_async(kwargs=arguments, kwargsrepr="(redacted)")  # type: ignore[call-arg]
         except OperationalError as error:
             raise UnavailableError("mail_unavailable", "The mail queue is unreachable.") from error
 

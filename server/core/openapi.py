@@ -25,8 +25,8 @@ class EmbeddedFieldExtension(OpenApiSerializerFieldExtension):  # type: ignore[n
 
     def map_serializer_field(self, auto_schema: AutoSchema, direction: Direction) -> dict[str, Any]:
         schema = self.target.schema
-        if isinstance(schema, serializers.ListSerializer):
-            component = auto_schema.resolve_serializer(schema.child, direction)
+        if child := getattr(schema, "child", None):
+            component = auto_schema.resolve_serializer(child, direction)
             return {"type": "array", "items": component.ref}
         return dict(auto_schema.resolve_serializer(schema, direction).ref)
 

@@ -7,7 +7,6 @@ from uuid import UUID
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
-from django.urls import path
 from redis import RedisError
 from rest_framework.exceptions import ValidationError
 from rest_framework_simplejwt.tokens import AccessToken
@@ -90,6 +89,7 @@ class SyncConsumer(AsyncWebsocketConsumer):
             await self.send(json.dumps({"revision": revision}))
 
     def read_state(self) -> tuple[UUID | None, int] | None:
+        assert self.session_id is not None
         return (
             Session.objects.filter(id=self.session_id)
             .values_list(
@@ -97,6 +97,3 @@ class SyncConsumer(AsyncWebsocketConsumer):
             )
             .first()
         )
-
-
-websocket_urlpatterns = [path("sync/socket", SyncConsumer.as_asgi())]

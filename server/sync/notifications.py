@@ -11,7 +11,7 @@ from redis import RedisError
 
 logger = logging.getLogger(__name__)
 
-PUBLISH_TIMEOUT_SECONDS = 0.25
+PUBLISH_TIMEOUT_SECONDS = 0.5
 
 
 def get_group_name(owner_id: UUID) -> str:

@@ -9,12 +9,12 @@ from django.db.models import F, Q, QuerySet, Value
 
 from catalog.models import CATALOG_MODELS
 from projects.models import PROJECT_CONTENT_MODELS, Project
-from sync.models import Tombstone
+from sync.models import SyncedRecord, Tombstone
 from sync.writes import get_latest_revision
 from workshops.models import Workshop
 
-INDEX_MODELS = [*CATALOG_MODELS, Project]
-RECORD_MODELS = [*INDEX_MODELS, *PROJECT_CONTENT_MODELS]
+INDEX_MODELS: list[type[SyncedRecord]] = [*CATALOG_MODELS, Project]
+RECORD_MODELS: list[type[SyncedRecord]] = [*INDEX_MODELS, *PROJECT_CONTENT_MODELS]
 TOMBSTONES = "tombstones"
 
 

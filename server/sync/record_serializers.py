@@ -40,7 +40,7 @@ def derive_serializer(
 @cache
 def build_batch_serializer(item: type[ApiSerializer]) -> type[ApiSerializer]:
     """`{records}`, the body of a write."""
-    records = item(many=True, max_length=MAX_RECORDS_PER_REQUEST)
+    records = serializers.ListSerializer[Any](child=item(), max_length=MAX_RECORDS_PER_REQUEST)
     return derive_serializer(BatchSerializer, named_after=item, suffix="Batch", records=records)
 
 

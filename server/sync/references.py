@@ -8,6 +8,7 @@ from django.db.models import Model
 from rest_framework.exceptions import NotFound
 
 from core.models import RevisionedModel
+from sync.edits import assign_values
 from sync.models import SyncedRecord
 from sync.tombstones import unmark_deleted
 from sync.writes import WorkshopWrite
@@ -38,9 +39,9 @@ def restore_as_inactive(
     write: WorkshopWrite, model: type[SyncedRecord], ids: set[UUID]
 ) -> set[UUID]:
     """Return the ids that were restored."""
-    records = model._default_manager.filter(workshop=write.workshop, id__in=ids)
-    records.update(active=False)
-    restored_records = list(records)
+    restored_records = list(model._default_manager.filter(workshop=write.workshop, id__in=ids))
+    for record in restored_records:
+        assign_values(record, {"active": False})
     unmark_deleted(write, restored_records)
     resolve_references(write, restored_records)
     return {record.id for record in restored_records}

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from celery import shared_task
-from django.db.models import Max
+from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
 from catalog.models import CATALOG_MODELS
@@ -30,8 +30,11 @@ def purge_deleted_records() -> None:
 
 @shared_task
 def purge_mutation_receipts() -> None:
-    """Keep each device's newest receipt: with one mutation in flight, only it can be replayed."""
-    receipts = MutationReceipt.objects.all()
-    newest_ids = receipts.values("workshop", "device_id").annotate(newest_id=Max("id"))
-    expired_receipts = receipts.filter(created_at__lt=timezone.now() - RETENTION_PERIOD)
-    expired_receipts.exclude(id__in=newest_ids.values("newest_id")).delete()
+    """Remove old receipts, except those of each device's last day, which it may still replay."""
+    later_receipts = MutationReceipt.objects.filter(
+        workshop=OuterRef("workshop"),
+        device_id=OuterRef("device_id"),
+        created_at__gt=OuterRef("created_at") + timedelta(days=1),
+    )
+    cutoff = timezone.now() - RETENTION_PERIOD
+    MutationReceipt.objects.filter(Exists(later_receipts), created_at__lt=cutoff).delete()

@@ -12,9 +12,8 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_user
 from accounts.serializers import AccountSerializer, MailRecipientSerializer
-from config.limits import MAX_REQUEST_BYTES
 from core.mail import queue_mail
-from core.parsers import LimitedJSONParser
+from core.parsers import UploadParser
 from core.rate_limits import RateLimit, get_client_address
 from workshops import serializers, services
 from workshops.models import Member, Upload, Workshop
@@ -111,12 +110,6 @@ class OwnershipView(APIView):
         values = serializers.OwnershipTransferSerializer.parse(request.data)
         services.transfer_ownership(user=get_user(request), **values)
         return render_team(request)
-
-
-class UploadParser(LimitedJSONParser):
-    # Base64 takes four characters for three bytes, and the JSON around it takes a few more.
-    max_bytes = MAX_REQUEST_BYTES * 4 // 3 + 1024
-    error_code = "image_too_large"
 
 
 class UploadCreationView(APIView):

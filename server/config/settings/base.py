@@ -7,6 +7,8 @@ from typing import Any
 import environ
 from corsheaders.defaults import default_headers
 
+from config.limits import MAX_REQUEST_BYTES
+
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parents[2]
 
@@ -47,6 +49,8 @@ MIDDLEWARE = [
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
+# The largest body is an image, which base64 grows by a third. LimitedJSONParser limits the rest.
+DATA_UPLOAD_MAX_MEMORY_SIZE = MAX_REQUEST_BYTES * 4 // 3 + 1024
 ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"
 APPEND_SLASH = False
@@ -88,6 +92,8 @@ SPECTACULAR_SETTINGS = {
 SYNC_PAGE_SIZE = 500
 
 CELERY_TASK_IGNORE_RESULT = True
+# Workers then log through LOGGING, like the other processes.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": timedelta(hours=1)}
     for task in [
