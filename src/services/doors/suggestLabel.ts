@@ -1,10 +1,10 @@
 import type { DoorSpec, ModelType } from '../api/records';
 import type { Catalog } from '../calculation/catalog';
 
-/** The trade's usual marks: D for cửa đi, S for cửa sổ and V for vách. */
+/** D for cửa đi, S for cửa sổ and V for vách. Sliding models are numbered with the windows. */
 const LABEL_PREFIXES: Record<ModelType, string> = {
   swing: 'D',
-  sliding: 'D',
+  sliding: 'S',
   window: 'S',
   fixed: 'V',
 };
