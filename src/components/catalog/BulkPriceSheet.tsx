@@ -98,6 +98,7 @@ export function BulkPriceSheet({
     <Sheet
       title={t('catalog.bulkPrice.title')}
       subtitle={system.name}
+      isFullHeight
       isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={<Button label={t('catalog.bulkPrice.apply')} onPress={applyChange} />}

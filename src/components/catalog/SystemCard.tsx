@@ -6,12 +6,12 @@ import { useCatalog } from '../../hooks/useCatalog';
 import { useIsPending } from '../../hooks/useSyncStatus';
 import type { ProfileSystem } from '../../services/api/records';
 import { getModelElevation } from '../../services/calculation/door';
-import { MODEL_TYPES } from '../../services/catalog/listing';
 import { summarizeSystem } from '../../services/catalog/summaries';
 import { DoorElevation } from '../drawing';
 import { Badge, Card, Column, PendingMark, Row, Text } from '../ui';
 
 const THUMBNAIL_SIZE = 48;
+const MAX_THUMBNAILS = 5;
 
 export function SystemCard({ system }: { system: ProfileSystem }): ReactElement {
   const { t } = useTranslation();
@@ -21,9 +21,8 @@ export function SystemCard({ system }: { system: ProfileSystem }): ReactElement 
     () => summarizeSystem(system, catalog),
     [system, catalog],
   );
-  const sampleModels = MODEL_TYPES.flatMap(
-    (type) => models.find((model) => model.type === type) ?? [],
-  );
+  const sampleStep = Math.ceil(models.length / MAX_THUMBNAILS);
+  const sampleModels = models.filter((_, index) => index % sampleStep === 0);
   const hasProblems = system.active && unpricedProfileCount + uncalibratedModelCount > 0;
 
   return (

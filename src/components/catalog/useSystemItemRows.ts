@@ -87,7 +87,7 @@ export function useSystemItemRows(
       ];
     }
     return getActions({
-      name: constant.label,
+      name: constant.label || constant.name,
       deleteItem: () =>
         updateSystem(system.id, ({ constants }) => ({
           constants: removeNamedItem(constants, constant.name),
@@ -104,7 +104,7 @@ export function useSystemItemRows(
       openDraft({ kind: 'constants', system, item: constant, isNew: false });
     return {
       id: constant.name,
-      title: constant.label,
+      title: constant.label || constant.name,
       subtitle: constant.name,
       ...(constant.value === null
         ? { warning: t('catalog.noValue') }

@@ -13,6 +13,8 @@ import { ASCII_INPUT_PROPS, Text, TextField, useTextBinding, type TextBinding } 
 import { FormulaExcerpt } from './FormulaExcerpt';
 import type { FormulaKeys } from './useFormulaKeys';
 
+const MAX_SINGLE_LINE_LENGTH = 28;
+
 interface FormulaFieldProps<Values extends FieldValues, Output> extends TextBinding<
   Values,
   Output
@@ -39,6 +41,8 @@ export function FormulaField<Values extends FieldValues, Output>({
   const boundProps = useTextBinding(binding);
   const { form, name } = binding;
   const expression = boundProps.value;
+  // Decided once, because iOS replaces the native input, and drops focus, when this changes.
+  const [isMultiline] = useState(expression.length > MAX_SINGLE_LINE_LENGTH);
   const selection = useRef<TextSelection | null>(null);
   // The selection is controlled only right after a key inserts text, so typing never fights it.
   const [forcedSelection, setForcedSelection] = useState<TextSelection>();
@@ -62,6 +66,8 @@ export function FormulaField<Values extends FieldValues, Output>({
   return (
     <View>
       <TextField
+        multiline={isMultiline}
+        submitBehavior="blurAndSubmit"
         {...boundProps}
         {...ASCII_INPUT_PROPS}
         label={label}

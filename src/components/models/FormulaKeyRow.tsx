@@ -67,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 10,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.background,
   },
   caption: { maxWidth: 160, fontSize: 11, lineHeight: 15 },
 }));

@@ -4,11 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu, Column, FieldMessage, ListRow, spacing, type MenuAction } from '../ui';
+import { ActionMenu, Column, FieldMessage, ListRow, spacing, Text, type MenuAction } from '../ui';
 
 interface FormulaRowProps {
   title: string;
   subtitle: string;
+  /** Formulas that need the row's whole width. */
+  footnote?: string;
   /** The result at the test size. */
   result: ReactNode;
   error?: string;
@@ -21,6 +23,7 @@ interface FormulaRowProps {
 export function FormulaRow({
   title,
   subtitle,
+  footnote,
   result,
   error,
   onEdit,
@@ -53,6 +56,11 @@ export function FormulaRow({
           />
         }
       />
+      {footnote ? (
+        <Text variant="caption" color="textMuted" onPress={onEdit} style={styles.footnote}>
+          {footnote}
+        </Text>
+      ) : null}
       {error ? (
         <View style={styles.error}>
           <FieldMessage error={error} />
@@ -63,6 +71,7 @@ export function FormulaRow({
 }
 
 const styles = StyleSheet.create({
+  footnote: { marginTop: -spacing.xs, paddingHorizontal: spacing.card, paddingBottom: 10 },
   error: {
     marginTop: -spacing.sm,
     paddingHorizontal: spacing.card - spacing.xs,

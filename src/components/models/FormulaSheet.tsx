@@ -86,7 +86,7 @@ export function FormulaSheet({
 }
 
 const styles = StyleSheet.create({
-  footer: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
+  footer: { marginHorizontal: -spacing.lg, marginVertical: -6 },
   lastRow: { paddingRight: spacing.lg },
   done: { minHeight: 48, minWidth: 88 },
 });

@@ -13,6 +13,11 @@ function useModelCardWidth(): number {
   return (useWindowDimensions().width - 2 * spacing.lg - spacing.md) / 2;
 }
 
+/** Stops a line from breaking inside "2 leaves". */
+function keepCountsWithNouns(name: string): string {
+  return name.replace(/(\d) /g, '$1\u00a0');
+}
+
 interface ModelPictureProps {
   imageUri: string;
   width: number;
@@ -68,7 +73,7 @@ export function ModelCard({
       )}
       <Column gap="xs" align="center" style={styles.texts}>
         <Text variant="label" weight="semibold" align="center">
-          {name}
+          {keepCountsWithNouns(name)}
         </Text>
         {caption ? (
           <Text variant="caption" color="textMuted" align="center">

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -66,9 +66,8 @@ export function ModelGrid<Model extends DoorModelInput>({
     ),
   );
   const type = types.find((candidate) => candidate === chosenType) ?? null;
-  const rows = useMemo(
-    () => splitIntoPairs(filterModels(models, systems, { systemId: shownSystemId, type, query })),
-    [models, systems, shownSystemId, type, query],
+  const rows = splitIntoPairs(
+    filterModels(models, systems, { systemId: shownSystemId, type, query }),
   );
   const hasSeveralSystems = systemOptions.length > 1;
 

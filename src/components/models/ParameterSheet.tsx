@@ -61,7 +61,7 @@ export function ParameterSheet({
         name="name"
         {...ASCII_INPUT_PROPS}
         label={t('catalog.constant.name')}
-        placeholder="H1"
+        hint={t('catalog.constant.nameHint')}
         next="defaultExpr"
       />
       <FormulaField

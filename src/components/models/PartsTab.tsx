@@ -75,20 +75,12 @@ export function PartsTab({ preview, onChange }: EditorTabProps): ReactElement {
     onChange({ rules: rules.map((rule) => replacements.get(rule.id) ?? rule) });
   }
 
-  function describeRule({
-    kind,
-    refId,
-    lengthExpr,
-    widthExpr,
-    heightExpr,
-    countExpr,
-  }: PartRule): string {
+  function describeRule({ kind, refId, lengthExpr, countExpr }: PartRule): string {
     const id = refId ?? '';
-    if (kind === 'accessory') return joinDetails([countExpr, catalog.accessories[id]?.unit ?? '']);
-    if (kind === 'glass')
-      return joinDetails([catalog.glassTypes[id]?.name ?? '', widthExpr, heightExpr]);
+    if (kind === 'glass') return catalog.glassTypes[id]?.name ?? t('models.rules.doorGlass');
+    if (kind === 'accessory') return joinDetails([catalog.accessories[id]?.unit, countExpr]);
     const profile = catalog.profiles[id];
-    return joinDetails([profile ? getProfileLabel(profile) : '', lengthExpr]);
+    return joinDetails([profile && getProfileLabel(profile), lengthExpr]);
   }
 
   function findError({
@@ -119,6 +111,11 @@ export function PartsTab({ preview, onChange }: EditorTabProps): ReactElement {
         key={rule.id}
         title={rule.partName}
         subtitle={describeRule(rule)}
+        footnote={
+          rule.kind === 'glass'
+            ? t('models.rules.paneFormulas', { width: rule.widthExpr, height: rule.heightExpr })
+            : undefined
+        }
         result={<RuleResult outcome={outcome} />}
         error={findError(outcome)}
         onEdit={() => setEditedRule(rule)}

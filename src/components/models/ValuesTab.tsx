@@ -51,7 +51,7 @@ export function ValuesTab({ preview, onChange }: EditorTabProps): ReactElement {
     return (
       <FormulaRow
         key={name}
-        title={label}
+        title={label || name}
         subtitle={`${name} = ${defaultExpr}`}
         result={<ResultText text={outcome.value} />}
         error={
@@ -61,7 +61,7 @@ export function ValuesTab({ preview, onChange }: EditorTabProps): ReactElement {
         }
         onEdit={() => setEditedParameter(parameter)}
         onRemove={() =>
-          confirmRemoval(label, () => onChange({ parameters: removeNamedItem(parameters, name) }))
+          confirmRemoval(name, () => onChange({ parameters: removeNamedItem(parameters, name) }))
         }
       />
     );
@@ -73,13 +73,13 @@ export function ValuesTab({ preview, onChange }: EditorTabProps): ReactElement {
     return (
       <FormulaRow
         key={name}
-        title={label}
+        title={label || name}
         subtitle={`${name} = ${expr}`}
         result={<ResultText text={outcome.value} />}
         error={findError(name, outcome)}
         onEdit={() => setEditedVariable(variable)}
         onRemove={() =>
-          confirmRemoval(label, () => onChange({ variables: removeNamedItem(variables, name) }))
+          confirmRemoval(name, () => onChange({ variables: removeNamedItem(variables, name) }))
         }
       />
     );

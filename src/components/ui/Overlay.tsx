@@ -23,7 +23,7 @@ import { useEntryAnimation } from './useEntryAnimation';
 
 interface OverlayProps {
   label: string;
-  placement: 'bottom' | 'center';
+  placement: 'bottom' | 'fullHeight' | 'center';
   onRequestClose: () => void;
   children: ReactNode;
 }
@@ -53,7 +53,7 @@ function OverlayLayer({ label, placement, onRequestClose, children }: OverlayPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const progress = useEntryAnimation();
-  const isSheet = placement === 'bottom';
+  const isSheet = placement !== 'center';
   const translateY = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [isSheet ? 160 : 12, 0],
@@ -83,7 +83,8 @@ function OverlayLayer({ label, placement, onRequestClose, children }: OverlayPro
           aria-label={label}
           onAccessibilityEscape={onRequestClose}
           style={[
-            isSheet ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
+            isSheet ? styles.sheet : styles.dialog,
+            placement === 'fullHeight' && styles.fill,
             { opacity: progress, transform: [{ translateY }] },
           ]}
         >

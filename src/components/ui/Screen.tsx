@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Footer } from './Footer';
 import { KeyboardScrollView } from './KeyboardScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createThemedStyles, spacing } from './theme';
@@ -80,9 +81,7 @@ export function Screen({
           </View>
         ) : null}
       </View>
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>{footer}</View>
-      ) : null}
+      {footer ? <Footer bottomInset={bottomInset}>{footer}</Footer> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -93,12 +92,4 @@ const useStyles = createThemedStyles((colors) => ({
   toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   fab: { position: 'absolute', right: spacing.lg },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
 }));

@@ -37,6 +37,7 @@ export function OptionSheet<Value>({
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const hasSearch = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const searchText = normalizeSearchText(query);
   const matches = options.filter((option) =>
     normalizeSearchText(`${option.label} ${option.description ?? ''}`).includes(searchText),
@@ -45,8 +46,9 @@ export function OptionSheet<Value>({
     <Sheet
       title={label}
       onClose={onClose}
+      isFullHeight={hasSearch}
       toolbar={
-        options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
+        hasSearch && (
           <SearchField value={query} onChangeText={setQuery} placeholder={t('common.search')} />
         )
       }

@@ -2,7 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { KeyboardScrollView } from './KeyboardScrollView';
 import { Overlay } from './Overlay';
@@ -19,6 +21,8 @@ interface SheetProps {
   subtitle?: string;
   /** Asks before closing. */
   isDirty?: boolean;
+  /** For content whose height changes while the user types. */
+  isFullHeight?: boolean;
   /** Stays above the scrolling content. */
   toolbar?: ReactNode;
   /** Stays under the scrolling content and above the keyboard. */
@@ -33,12 +37,14 @@ export function Sheet({
   title,
   subtitle,
   isDirty = false,
+  isFullHeight = false,
   toolbar,
   footer,
   children,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
+  const { bottom: bottomInset } = useSafeAreaInsets();
   if (!visible) return null;
 
   async function requestClose(): Promise<void> {
@@ -46,7 +52,11 @@ export function Sheet({
   }
 
   return (
-    <Overlay label={title} placement="bottom" onRequestClose={() => void requestClose()}>
+    <Overlay
+      label={title}
+      placement={isFullHeight ? 'fullHeight' : 'bottom'}
+      onRequestClose={() => void requestClose()}
+    >
       <Row style={styles.header}>
         <Column gap="none" fill>
           <Text role="heading" variant="heading" numberOfLines={2}>
@@ -66,10 +76,12 @@ export function Sheet({
         />
       </Row>
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      <KeyboardScrollView style={styles.scroll} contentStyle={styles.content}>
+      <KeyboardScrollView
+        contentStyle={[styles.content, !footer && { paddingBottom: spacing.lg + bottomInset }]}
+      >
         {children}
       </KeyboardScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <Footer bottomInset={bottomInset}>{footer}</Footer> : null}
     </Overlay>
   );
 }
@@ -82,12 +94,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  scroll: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-  },
 });

@@ -58,7 +58,6 @@ export const catalog: typeof vietnamese = {
   sharedByAllSystems: 'Shared by all of the workshop’s systems.',
   materials: { aluminum: 'Aluminum', upvc: 'uPVC', steel: 'Steel' },
   material: 'Material',
-  name: 'Name',
   inactive: 'Inactive',
   missingPrices_one: '{{count}} price or weight is missing',
   missingPrices_other: '{{count}} prices or weights are missing',
@@ -81,8 +80,8 @@ export const catalog: typeof vietnamese = {
     deleted: 'Deleted “{{name}}”',
     inUseTitle: '“{{name}}” cannot be deleted',
     inUseMessage:
-      'It is in use. You can make it inactive: existing doors stay as they are, and new doors no longer offer it.',
-    inUseInactiveMessage: 'It is in use, so it has to stay. New doors already do not offer it.',
+      'It is in use. You can make it inactive: existing doors and models keep it, and it is no longer offered as a choice.',
+    inUseInactiveMessage: 'It cannot be deleted while a door or a model still uses it.',
   },
   system: {
     name: 'System name',
@@ -96,7 +95,6 @@ export const catalog: typeof vietnamese = {
     missingPrices_other: '{{count}} profiles unpriced',
     uncalibrated_one: '{{count}} model is missing deductions',
     uncalibrated_other: '{{count}} models are missing deductions',
-    needsCalibration: 'Needs calibration',
     inactiveMessage: 'This system is inactive, so new doors do not offer it.',
     models: 'Models',
     prices: 'Prices',
@@ -108,7 +106,7 @@ export const catalog: typeof vietnamese = {
   profile: {
     code: 'Code',
     name: 'Profile name',
-    namePlaceholder: 'Door frame',
+    namePlaceholder: 'e.g. Door frame',
     stockLength: 'Stock length',
     weight: 'Weight',
     priceMode: 'Priced',
@@ -135,7 +133,7 @@ export const catalog: typeof vietnamese = {
   },
   glassType: {
     name: 'Glass name',
-    namePlaceholder: 'Tempered 8 mm',
+    namePlaceholder: 'e.g. Tempered 8 mm',
     thickness: 'Thickness',
     price: 'Price per m²',
   },
@@ -152,7 +150,6 @@ export const catalog: typeof vietnamese = {
     itemCount_other: '{{count}} accessories',
     unit: 'set',
     addItem: 'Add to set',
-    quantity: 'Quantity',
     quantityOf: 'Quantity of {{name}}',
     removeItem: 'Remove {{name}}',
     noAccessories: 'There is no accessory left to add. Create one in the catalog first.',

@@ -56,7 +56,6 @@ export const catalog = {
   sharedByAllSystems: 'Dùng chung cho mọi hệ của xưởng.',
   materials: { aluminum: 'Nhôm', upvc: 'Nhựa uPVC', steel: 'Thép' },
   material: 'Vật liệu',
-  name: 'Tên',
   inactive: 'Ngừng dùng',
   missingPrices_one: 'Còn thiếu {{count}} giá hoặc tỷ trọng',
   missingPrices_other: 'Còn thiếu {{count}} giá hoặc tỷ trọng',
@@ -79,9 +78,8 @@ export const catalog = {
     deleted: 'Đã xóa “{{name}}”',
     inUseTitle: 'Không xóa được “{{name}}”',
     inUseMessage:
-      'Mục này đang được dùng. Bạn có thể ngừng dùng: các cửa hiện có giữ nguyên, còn cửa mới sẽ không chọn được nữa.',
-    inUseInactiveMessage:
-      'Mục này đang được dùng nên phải giữ lại. Cửa mới đã không chọn được nó nữa.',
+      'Mục này đang được dùng. Bạn có thể ngừng dùng: cửa và mẫu hiện có giữ nguyên, chỉ là từ nay không chọn được nó nữa.',
+    inUseInactiveMessage: 'Không xóa được vì vẫn còn cửa hoặc mẫu dùng mục này.',
   },
   system: {
     name: 'Tên hệ',
@@ -95,7 +93,6 @@ export const catalog = {
     missingPrices_other: '{{count}} thanh thiếu giá',
     uncalibrated_one: '{{count}} mẫu cửa còn thiếu số trừ',
     uncalibrated_other: '{{count}} mẫu cửa còn thiếu số trừ',
-    needsCalibration: 'Cần hiệu chỉnh',
     inactiveMessage: 'Hệ này đã ngừng dùng nên cửa mới không chọn được.',
     models: 'Mẫu cửa',
     prices: 'Đổi giá',
@@ -107,7 +104,7 @@ export const catalog = {
   profile: {
     code: 'Mã hiệu',
     name: 'Tên thanh',
-    namePlaceholder: 'Khung bao cửa đi',
+    namePlaceholder: 'Ví dụ: Khung bao cửa đi',
     stockLength: 'Chiều dài cây',
     weight: 'Tỷ trọng',
     priceMode: 'Cách tính giá',
@@ -134,7 +131,7 @@ export const catalog = {
   },
   glassType: {
     name: 'Tên loại kính',
-    namePlaceholder: 'Kính cường lực 8 mm',
+    namePlaceholder: 'Ví dụ: Kính cường lực 8 mm',
     thickness: 'Độ dày',
     price: 'Giá mỗi m²',
   },
@@ -151,7 +148,6 @@ export const catalog = {
     itemCount_other: '{{count}} loại phụ kiện',
     unit: 'bộ',
     addItem: 'Thêm vào bộ',
-    quantity: 'Số lượng',
     quantityOf: 'Số lượng {{name}}',
     removeItem: 'Bỏ {{name}}',
     noAccessories: 'Không còn phụ kiện nào để thêm. Hãy tạo phụ kiện trong Danh mục trước.',
