@@ -10,8 +10,9 @@ import { StyleSheet } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useServices } from '../../hooks/useServices';
 import { useSyncNow } from '../../hooks/useSyncStatus';
-import { matchesQuery, sortByName } from '../../services/catalog/listing';
+import { sortByName } from '../../services/catalog/listing';
 import { createSystem } from '../../services/catalog/newRecords';
+import { matchesQuery } from '../../utils/matchesQuery';
 import {
   ActionSheet,
   Chips,

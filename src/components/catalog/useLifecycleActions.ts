@@ -4,7 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEdits, type RecordEdit } from '../../hooks/useEdits';
+import { useEdits } from '../../hooks/useEdits';
+import { useSetRecordActive } from '../../hooks/useSetRecordActive';
 import { toFailure } from '../../services/api/errors';
 import type { CatalogKind, RecordByKind } from '../../services/api/kinds';
 import { useConfirm, useToast, type MenuAction } from '../ui';
@@ -36,7 +37,8 @@ export function useLifecycleActions(): LifecycleActions {
   const { t } = useTranslation();
   const toast = useToast();
   const confirm = useConfirm();
-  const { saveRecords, deleteRecord, restoreRecord } = useEdits();
+  const { deleteRecord, restoreRecord } = useEdits();
+  const setRecordActive = useSetRecordActive();
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function changeActivation(
@@ -116,10 +118,7 @@ export function useLifecycleActions(): LifecycleActions {
       name: record.name,
       activation: {
         isActive: record.active,
-        setIsActive: (active) =>
-          saveRecords([
-            { kind, record: { ...record, active }, baseRevision: record.revision } as RecordEdit,
-          ]),
+        setIsActive: (isActive) => setRecordActive(kind, record.id, isActive),
       },
       deleteItem: () => deleteRecord({ kind, id: record.id }),
       restoreItem: () => restoreRecord({ kind, id: record.id }),

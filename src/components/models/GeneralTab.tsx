@@ -12,12 +12,12 @@ import {
   FormSelect,
   FormStepper,
   FormTextField,
+  PictureField,
   Row,
   Section,
   SegmentedControl,
 } from '../ui';
 import type { EditorTabProps, ModelForm } from './editorTypes';
-import { ModelPictureField } from './ModelPictureField';
 
 interface GeneralTabProps extends EditorTabProps {
   form: ModelForm;
@@ -126,7 +126,9 @@ export function GeneralTab({ form, isNew, preview, onChange }: GeneralTabProps):
           />
         </Row>
       </Section>
-      <ModelPictureField
+      <PictureField
+        title={t('models.picture.title')}
+        hint={t('models.picture.hint')}
         imageUri={model.imageUri}
         onChange={(imageUri) => onChange({ imageUri })}
       />

@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { spacing, type ColorName } from './theme';
+import { spacing, useTheme, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 import { useAsyncPress, type PressHandler } from './useAsyncPress';
 
@@ -30,7 +30,8 @@ export interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, value, valueCaption, icon, color, leading, trailing, action } = props;
-  const { handlePress } = useAsyncPress(props.onPress);
+  const { colors } = useTheme();
+  const { isPending, handlePress } = useAsyncPress(props.onPress);
   const contentStyle = [styles.content, action ? styles.beforeAction : null];
   const content = (
     <>
@@ -59,7 +60,8 @@ export function ListRow(props: ListRowProps): ReactElement {
         </View>
       )}
       {trailing}
-      {props.hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+      {isPending && <ActivityIndicator color={colors.textMuted} />}
+      {props.hasChevron && !isPending && <Icon icon={ChevronRight} size={18} color="textMuted" />}
     </>
   );
   return (

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { normalizeSearchText } from '../../utils';
+import { matchesQuery } from '../../utils/matchesQuery';
 import { RowGroup } from './Card';
 import type { ChoiceProps } from './Chips';
 import { NoResultsState } from './EmptyState';
@@ -38,9 +38,8 @@ export function OptionSheet<Value>({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const hasSearch = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
-  const searchText = normalizeSearchText(query);
   const matches = options.filter((option) =>
-    normalizeSearchText(`${option.label} ${option.description ?? ''}`).includes(searchText),
+    matchesQuery(`${option.label} ${option.description ?? ''}`, query),
   );
   return (
     <Sheet

@@ -17,6 +17,7 @@ export { List } from './List';
 export { ListRow, type ListRowProps } from './ListRow';
 export { LoadingState } from './LoadingState';
 export { NumberField } from './NumberField';
+export { PictureField } from './PictureField';
 export { ProgressBar } from './ProgressBar';
 export { Screen, ScreenBannerContext } from './Screen';
 export { SearchField } from './SearchField';

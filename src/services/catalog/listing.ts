@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../utils';
+import { matchesQuery } from '../../utils/matchesQuery';
 import type { DoorModelInput, ModelType } from '../api/records';
 import type { Catalog } from '../calculation/catalog';
 
@@ -28,14 +28,6 @@ export function listSelectable<Item extends { id: string; name: string; active: 
   selectedId: string | null,
 ): Item[] {
   return sortByName(items.filter((item) => item.active || item.id === selectedId));
-}
-
-/** Whether `text` contains every word of `query`, ignoring case and diacritics. */
-export function matchesQuery(text: string, query: string): boolean {
-  const searchText = normalizeSearchText(text);
-  return normalizeSearchText(query)
-    .split(' ')
-    .every((word) => searchText.includes(word));
 }
 
 export interface ModelFilter {

@@ -41,6 +41,11 @@ export const common: typeof vietnamese = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  picture: {
+    choose: 'Choose from gallery',
+    replace: 'Replace picture',
+    remove: 'Remove picture',
+  },
   validation: {
     required: 'Required',
     tooLong: 'Use at most {{max}} characters',

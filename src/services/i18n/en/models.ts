@@ -45,9 +45,6 @@ export const models: typeof vietnamese = {
   },
   picture: {
     title: 'Picture',
-    choose: 'Choose from gallery',
-    replace: 'Replace picture',
-    remove: 'Remove picture',
     hint: 'Optional. Uploading needs a connection.',
   },
   layout: {

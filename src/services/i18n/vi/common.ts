@@ -39,6 +39,11 @@ export const common = {
     confirm: 'Bỏ thay đổi',
     cancel: 'Tiếp tục sửa',
   },
+  picture: {
+    choose: 'Chọn ảnh từ máy',
+    replace: 'Đổi ảnh',
+    remove: 'Bỏ ảnh',
+  },
   validation: {
     required: 'Bắt buộc nhập',
     tooLong: 'Tối đa {{max}} ký tự',

@@ -43,9 +43,6 @@ export const models = {
   },
   picture: {
     title: 'Ảnh mẫu',
-    choose: 'Chọn ảnh từ máy',
-    replace: 'Đổi ảnh',
-    remove: 'Bỏ ảnh',
     hint: 'Không bắt buộc. Cần có mạng để tải ảnh lên.',
   },
   layout: {

@@ -5,14 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
 import { useImageUpload, useUploadedImage } from '../../hooks/useImages';
-import { Button, Card, FieldMessage, Column, radius, Row, Section } from '../ui';
+import { Button } from './Button';
+import { Card } from './Card';
+import { FieldMessage } from './FieldFrame';
+import { Section } from './Section';
+import { Column, Row } from './Stack';
+import { radius } from './theme';
 
-interface ModelPictureFieldProps {
+interface PictureFieldProps {
+  title: string;
+  hint: string;
   imageUri: string | null;
   onChange: (imageUri: string | null) => void;
 }
 
-export function ModelPictureField({ imageUri, onChange }: ModelPictureFieldProps): ReactElement {
+/** An optional gallery picture, which is uploaded as soon as it is chosen. */
+export function PictureField({ title, hint, imageUri, onChange }: PictureFieldProps): ReactElement {
   const { t } = useTranslation();
   const dataUri = useUploadedImage(imageUri);
   const uploadImage = useImageUpload();
@@ -23,23 +31,23 @@ export function ModelPictureField({ imageUri, onChange }: ModelPictureFieldProps
   }
 
   return (
-    <Section title={t('models.picture.title')}>
+    <Section title={title}>
       {imageUri === null ? (
         <Column gap="none">
           <Button
             variant="secondary"
             icon={ImagePlus}
-            label={t('models.picture.choose')}
+            label={t('common.picture.choose')}
             onPress={choosePicture}
           />
-          <FieldMessage hint={t('models.picture.hint')} />
+          <FieldMessage hint={hint} />
         </Column>
       ) : (
         <Card>
           {dataUri !== null && (
             <Image
               source={{ uri: dataUri }}
-              alt={t('models.picture.title')}
+              alt={title}
               resizeMode="contain"
               style={styles.picture}
             />
@@ -48,14 +56,14 @@ export function ModelPictureField({ imageUri, onChange }: ModelPictureFieldProps
             <Button
               variant="text"
               icon={ImagePlus}
-              label={t('models.picture.replace')}
+              label={t('common.picture.replace')}
               onPress={choosePicture}
               style={styles.action}
             />
             <Button
               variant="dangerText"
               icon={Trash}
-              label={t('models.picture.remove')}
+              label={t('common.picture.remove')}
               onPress={() => onChange(null)}
               style={styles.action}
             />

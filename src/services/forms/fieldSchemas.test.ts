@@ -1,0 +1,85 @@
+import fc from 'fast-check';
+
+import { createI18n } from '../i18n/i18n';
+import {
+  allowBlank,
+  createDecimalSchema,
+  createEmailSchema,
+  createLengthSchema,
+  createMoneySchema,
+  createPercentSchema,
+  createTextSchema,
+  formatFieldNumber,
+  translateFieldError,
+} from '.';
+
+const { t } = createI18n('en');
+const lengthSchema = createLengthSchema({ min: 200, max: 6000 });
+
+function getErrorText(schema, text) {
+  return translateFieldError(schema.safeParse(text).error.issues[0].message, t, String);
+}
+
+it.each([
+  ['85.000 ₫', createMoneySchema(), 85_000],
+  ['1.200', lengthSchema, 1200],
+  ['1,257', createDecimalSchema(), 1.257],
+  ['12,5%', createPercentSchema(), 12.5],
+  [' An@Example.com ', createEmailSchema(), 'an@example.com'],
+])('parses %j', (text, schema, expected) => {
+  expect(schema.parse(text)).toBe(expected);
+});
+
+it.each([
+  ['', lengthSchema, 'Required'],
+  ['1,2', lengthSchema, 'Enter millimetres, such as 1200'],
+  ['6500', lengthSchema, 'Enter 200 to 6000'],
+  ['85,5', createMoneySchema(), 'Enter a whole amount, such as 85,000'],
+  ['1000000000000001', createMoneySchema(), 'Enter 0 to 1000000000000000'],
+  ['1,2345', createDecimalSchema(), 'Use at most 3 decimal places'],
+  ['-5', createPercentSchema(), 'Enter 0 to 1000'],
+  ['abc', allowBlank(createMoneySchema()), 'Enter a whole amount, such as 85,000'],
+  ['   ', createTextSchema({ isRequired: true }), 'Required'],
+  ['abcd', createTextSchema({ maxLength: 3 }), 'Use at most 3 characters'],
+])('names why %j is refused', (text, schema, expected) => {
+  expect(getErrorText(schema, text)).toBe(expected);
+});
+
+it('parses a blank optional number as null, not 0', () => {
+  expect(allowBlank(createMoneySchema()).parse('  ')).toBeNull();
+});
+
+it('stores text as NFC', () => {
+  expect(createTextSchema().parse('Cửa đi'.normalize('NFD'))).toBe('Cửa đi');
+});
+
+it('reads back every amount that a field shows', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 0, max: 1e15 }),
+      fc.constantFrom('vi', 'en'),
+      (amount, language) => {
+        expect(createMoneySchema().parse(formatFieldNumber('money', amount, language))).toBe(
+          amount,
+        );
+      },
+    ),
+    { seed: 1 },
+  );
+});
+
+it('reads back every decimal that a field shows', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 0, max: 1e8 }),
+      fc.constantFrom('vi', 'en'),
+      (thousandths, language) => {
+        const value = thousandths / 1000;
+        expect(createDecimalSchema().parse(formatFieldNumber('decimal', value, language))).toBe(
+          value,
+        );
+      },
+    ),
+    { seed: 1 },
+  );
+});
