@@ -44,6 +44,9 @@ function RootStack(): ReactElement | null {
         <Stack.Protected guard={status === 'noWorkshop'}>
           <Stack.Screen name="workshop-setup" />
         </Stack.Protected>
+        <Stack.Protected guard={status !== 'signedOut'}>
+          <Stack.Screen name="delete-account" />
+        </Stack.Protected>
         <Stack.Protected guard={status === 'signedOut'}>
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="reset-password" />

@@ -1,13 +1,22 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useUploadedImage } from '../../hooks/useImages';
 import { useSession } from '../../hooks/useSession';
+import { useWorkshop } from '../../hooks/useWorkshop';
 import { SyncBanner } from '../sync/SyncBanner';
+import { SyncTimeoutToast } from '../sync/SyncTimeoutToast';
 import { ScreenBannerContext } from '../ui';
 import { FirstSyncScreen } from './FirstSyncScreen';
 import { useStackOptions } from './useStackOptions';
 
 const SYNC_BANNER = <SyncBanner />;
+
+/** Keeps the logo on the device, so that an offline export can print it. */
+function LogoPrefetch(): null {
+  useUploadedImage(useWorkshop().logoUri);
+  return null;
+}
 
 export function WorkshopLayout(): ReactElement {
   const { status } = useSession();
@@ -16,6 +25,8 @@ export function WorkshopLayout(): ReactElement {
   return (
     <ScreenBannerContext value={SYNC_BANNER}>
       <Stack screenOptions={stackOptions} />
+      <SyncTimeoutToast />
+      <LogoPrefetch />
     </ScreenBannerContext>
   );
 }

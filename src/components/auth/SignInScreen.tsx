@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { useLanguage, useSetLanguage } from '../../hooks/useLanguage';
@@ -10,15 +10,26 @@ import { useSession, useSessionActions } from '../../hooks/useSession';
 import { createEmailSchema } from '../../services/forms';
 import { currentPasswordSchema, newPasswordSchema } from '../../services/forms/passwordSchemas';
 import { SampleDoor } from '../projects/SampleDoor';
-import { Banner, Button, Column, Row, Screen, SegmentedControl, Text, useZodForm } from '../ui';
+import {
+  Banner,
+  Button,
+  Column,
+  Row,
+  Screen,
+  SegmentedControl,
+  spacing,
+  Text,
+  useZodForm,
+} from '../ui';
 import { EmailField, PasswordField } from './CredentialFields';
 import { useServerSubmit } from './useServerSubmit';
 
 const signInSchema = z.object({ email: createEmailSchema(), password: currentPasswordSchema });
 const signUpSchema = signInSchema.extend({ password: newPasswordSchema });
 /** The height that the text, the fields and the button need; the drawing takes the rest. */
-const FORM_HEIGHT = 540;
-const MAX_DRAWING_HEIGHT = 230;
+const FORM_HEIGHT = 580;
+const MIN_DRAWING_HEIGHT = 100;
+const MAX_DRAWING_HEIGHT = 250;
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -57,8 +68,8 @@ export function SignInScreen(): ReactElement {
           onPress={() => setLanguage(language === 'vi' ? 'en' : 'vi')}
         />
       </Row>
-      <Column align="center" gap="xs">
-        {drawingHeight >= 100 && <SampleDoor height={drawingHeight} />}
+      <Column align="center" justify="center" style={styles.brand}>
+        {drawingHeight >= MIN_DRAWING_HEIGHT && <SampleDoor height={drawingHeight} />}
         <Text role="heading" variant="display">
           {t('auth.appName')}
         </Text>
@@ -99,3 +110,5 @@ export function SignInScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ brand: { paddingBottom: spacing.md } });

@@ -1,11 +1,15 @@
+import { router } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useSession, useSessionActions } from '../../hooks/useSession';
-import { createLengthSchema, createTextSchema } from '../../services/forms';
-import { MAX_KERF_MM } from '../../services/limits';
+import { createTextSchema } from '../../services/forms';
+import { newWorkshopSchema } from '../../services/settings/settingsForms';
 import {
+  ActionMenu,
   Banner,
   Button,
   FormNumberField,
@@ -19,10 +23,6 @@ import {
 import { useServerSubmit } from './useServerSubmit';
 
 const INITIAL_KERF_MM = 5;
-const createSchema = z.object({
-  name: createTextSchema({ isRequired: true }),
-  kerfMm: createLengthSchema({ min: 0, max: MAX_KERF_MM }),
-});
 const joinSchema = z.object({ inviteCode: createTextSchema({ isRequired: true }) });
 
 export function WorkshopSetupScreen(): ReactElement {
@@ -30,7 +30,7 @@ export function WorkshopSetupScreen(): ReactElement {
   const { account, endReason } = useSession();
   const { createWorkshop, joinWorkshop, signOut } = useSessionActions();
   const [isJoining, setIsJoining] = useState(false);
-  const createForm = useZodForm(createSchema, { name: '', kerfMm: String(INITIAL_KERF_MM) });
+  const createForm = useZodForm(newWorkshopSchema, { name: '', kerfMm: String(INITIAL_KERF_MM) });
   const joinForm = useZodForm(joinSchema, { inviteCode: '' });
   const submitCreate = createForm.handleSubmit((values) => createWorkshop(values));
   const submitJoin = useServerSubmit(joinForm, joinWorkshop, { invalid_invite_code: 'inviteCode' });
@@ -40,6 +40,20 @@ export function WorkshopSetupScreen(): ReactElement {
       title={t('auth.setup.title')}
       subtitle={account?.email}
       onBack={signOut}
+      actions={
+        <ActionMenu
+          title={t('settings.sections.account')}
+          actions={[
+            { label: t('account.signOut.action'), icon: LogOut, onPress: signOut },
+            {
+              label: t('account.deletion.title'),
+              icon: Trash,
+              isDestructive: true,
+              onPress: () => router.navigate('/delete-account'),
+            },
+          ]}
+        />
+      }
       footer={
         <Button
           label={t(isJoining ? 'auth.setup.join' : 'auth.setup.create')}
@@ -81,7 +95,7 @@ export function WorkshopSetupScreen(): ReactElement {
             form={createForm}
             name="kerfMm"
             kind="length"
-            label={t('auth.setup.kerf')}
+            label={t('settings.cutting.kerfMm')}
             hint={t('auth.setup.kerfHint')}
             onSubmit={submitCreate}
           />

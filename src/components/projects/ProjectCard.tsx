@@ -9,8 +9,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useIsPending } from '../../hooks/useSyncStatus';
 import type { Project, ProjectStatus } from '../../services/api/records';
 import { calculateProjectTotals } from '../../services/calculation/pricing';
-import { formatMoney } from '../../utils';
-import { joinDetails } from '../../utils/formatMeasures';
+import { formatMoney, joinDetails } from '../../utils';
 import { DoorElevation } from '../drawing';
 import { Badge, Card, Column, PendingMark, Row, Text, type Tone } from '../ui';
 

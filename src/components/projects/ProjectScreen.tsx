@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useProjectPricing } from '../../hooks/useProjectPricing';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import type { Door, Project } from '../../services/api/records';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
+import { DoorDraftBanner } from '../doors/DoorDraftBanner';
 import { MissingPricesNotice } from '../quote/MissingPricesNotice';
 import { RecalculateBanner } from '../recalculate/RecalculateBanner';
 import { Button, Column, EmptyState, GroupedRow, List, Screen, SectionHeader } from '../ui';
@@ -31,6 +32,7 @@ function DoorList({ project, doors }: ProjectProps): ReactElement {
   );
   const header = (
     <Column>
+      <DoorDraftBanner projectId={project.id} />
       <RecalculateBanner projectId={project.id} />
       {pricing && (
         <MissingPricesNotice projectId={project.id} missingPrices={pricing.missingPrices} />
@@ -74,11 +76,14 @@ function ProjectDetail({ project, doors }: ProjectProps): ReactElement {
       {hasDoors ? (
         <DoorList project={project} doors={doors} />
       ) : (
-        <EmptyState
-          illustration={<SampleDoor height={220} />}
-          title={t('projects.detail.emptyTitle')}
-          message={t('projects.detail.emptyMessage')}
-        />
+        <>
+          <DoorDraftBanner projectId={project.id} />
+          <EmptyState
+            illustration={<SampleDoor height={220} />}
+            title={t('projects.detail.emptyTitle')}
+            message={t('projects.detail.emptyMessage')}
+          />
+        </>
       )}
     </Screen>
   );

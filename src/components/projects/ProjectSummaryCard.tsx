@@ -9,9 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Door, Project } from '../../services/api/records';
 import type { PricedDoors } from '../../services/calculation/pricing';
-import { formatMoney } from '../../utils';
-import { formatSquareMetres, joinDetails } from '../../utils/formatMeasures';
-import { Card, createThemedStyles, Icon, radius, Row, spacing, Stat, Text, Touchable } from '../ui';
+import { formatMoney, formatSquareMetres, joinDetails } from '../../utils';
+import { ActionTiles, Card, Stat } from '../ui';
 
 const SHORTCUTS = [
   { route: 'materials', icon: Boxes },
@@ -34,7 +33,6 @@ export function ProjectSummaryCard({
 }: ProjectSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const styles = useStyles();
   const areaMm2 = doors.reduce((sum, door) => sum + door.widthMm * door.heightMm * door.qty, 0);
   const label = joinDetails([
     t('projects.detail.subtotal'),
@@ -56,38 +54,13 @@ export function ProjectSummaryCard({
         value={formatSubtotal()}
         color={typeof pricing?.subtotal === 'number' ? 'text' : 'textMuted'}
       />
-      <Row align="stretch">
-        {SHORTCUTS.map(({ route, icon }) => (
-          <Touchable
-            key={route}
-            onPress={() => router.navigate(`/projects/${project.id}/${route}`)}
-            style={styles.shortcut}
-          >
-            <Icon icon={icon} size={22} color="primary" />
-            <Text
-              variant="caption"
-              weight="semibold"
-              color="primary"
-              align="center"
-              style={styles.label}
-            >
-              {t(`projects.detail.${route}`)}
-            </Text>
-          </Touchable>
-        ))}
-      </Row>
+      <ActionTiles
+        actions={SHORTCUTS.map(({ route, icon }) => ({
+          label: t(`projects.detail.${route}`),
+          icon,
+          onPress: () => router.navigate(`/projects/${project.id}/${route}`),
+        }))}
+      />
     </Card>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  shortcut: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.input,
-    backgroundColor: colors.primarySurface,
-  },
-  label: { fontSize: 12 },
-}));

@@ -34,7 +34,6 @@ export const auth: typeof vietnamese = {
     join: 'Join workshop',
     name: 'Workshop name',
     nameHint: 'Printed on quotes and drawings.',
-    kerf: 'Saw kerf',
     kerfHint: 'The length lost at each cut. You can change it in Settings.',
     currency: 'Currency',
     currencyValue: 'Vietnamese đồng (VND)',

@@ -32,7 +32,6 @@ export const auth = {
     join: 'Tham gia xưởng',
     name: 'Tên xưởng',
     nameHint: 'Tên này in trên báo giá và bản vẽ.',
-    kerf: 'Mạch cắt',
     kerfHint: 'Phần thanh mất đi ở mỗi nhát cưa. Có thể đổi trong Cài đặt.',
     currency: 'Tiền tệ',
     currencyValue: 'Đồng Việt Nam (VND)',

@@ -1,1 +1,50 @@
-export const settings = {};
+export const settings = {
+  cutting: {
+    effect: 'Sơ đồ cắt sẽ được xếp lại. Những cây đã đánh dấu cắt vẫn giữ nguyên.',
+    title: 'Cắt',
+    kerfMm: 'Mạch cắt (mm)',
+    kerfHint: 'Mỗi đoạn cắt tốn thêm chừng này trên cây.',
+    endTrimMm: 'Bỏ đầu cây (mm)',
+    endTrimHint: 'Tổng phần hai đầu cây không dùng được.',
+    summary: 'Mạch cắt {{kerfMm}} mm · bỏ đầu cây {{endTrimMm}} mm',
+  },
+  pricing: {
+    title: 'Tính giá',
+    defaultMarginPct: 'Lãi mặc định trên giá vốn',
+    marginHint: 'Dùng cho công trình mới.',
+    labourPerM2: 'Nhân công/m²',
+    wastePct: 'Hao hụt',
+    wasteHint: 'Cộng vào khối lượng của thanh tính giá theo kg.',
+    vatPct: 'Thuế VAT',
+    summary: 'Lãi {{marginPct}}% · công {{labour}}/m² · VAT {{vatPct}}%',
+  },
+  staleHint: 'Cửa đã lưu giữ số cũ cho đến khi bạn bấm Tính lại trong công trình.',
+  details: {
+    title: 'Thông tin xưởng',
+    placeholder: 'Thêm logo, địa chỉ và điện thoại',
+    name: 'Tên xưởng',
+    address: 'Địa chỉ',
+    phone: 'Điện thoại',
+    logo: 'Logo',
+    logoHint: 'In ở đầu báo giá và bản vẽ. Cần có mạng để tải lên.',
+  },
+  quote: {
+    title: 'Điều khoản báo giá',
+    quoteValidityDays: 'Hiệu lực (ngày)',
+    quoteTerms: 'Điều khoản, bảo hành',
+    bankDetails: 'Tài khoản ngân hàng',
+    summary_one: 'Hiệu lực {{count}} ngày · bảo hành · ngân hàng',
+    summary_other: 'Hiệu lực {{count}} ngày · bảo hành · ngân hàng',
+  },
+  sections: {
+    workshop: 'Xưởng',
+    app: 'Ứng dụng',
+    account: 'Tài khoản',
+  },
+  language: 'Ngôn ngữ',
+  languages: {
+    vi: 'Tiếng Việt',
+    en: 'English',
+  },
+  version: 'Cửa Chuẩn {{version}}',
+};

@@ -1,0 +1,1 @@
+export { CuttingSettingsScreen as default } from '../../../src/components/settings/CuttingSettingsScreen';

@@ -1,0 +1,1 @@
+export { WorkshopDetailsScreen as default } from '../../../src/components/settings/WorkshopDetailsScreen';

@@ -1,0 +1,1 @@
+export { PricingSettingsScreen as default } from '../../../src/components/settings/PricingSettingsScreen';

@@ -1,0 +1,1 @@
+export { QuoteSettingsScreen as default } from '../../../src/components/settings/QuoteSettingsScreen';
