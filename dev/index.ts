@@ -6,12 +6,19 @@ import { createDeviceServices } from '../src/services/device/createDeviceService
 import type { Services } from '../src/services/device/services';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { DEV_API_PORT } from './ports';
+import { withFakeApi } from './withFakeApi';
 
 function createDevServices(): Services {
-  if (Platform.OS === 'web') return createBrowserServices();
-  // The phone loaded this bundle from the computer that also runs the API.
-  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-  return createDeviceServices(`http://${hostname}:${DEV_API_PORT}`);
+  const isBrowser = Platform.OS === 'web';
+  // The computer that serves this bundle also runs the API.
+  const bundlerHost = isBrowser ? window.location.host : Constants.expoConfig?.hostUri;
+  const bundlerUrl = `http://${bundlerHost}`;
+  const apiUrl = `http://${new URL(bundlerUrl).hostname}:${DEV_API_PORT}`;
+  const services = isBrowser ? createBrowserServices(apiUrl) : createDeviceServices(apiUrl);
+
+  const switches = process.env.EXPO_PUBLIC_FAKE_API_SWITCHES;
+  if (!switches) return services;
+  return withFakeApi(services, JSON.parse(switches), `${bundlerUrl}/library.json`);
 }
 
 registerApp(createDevServices());

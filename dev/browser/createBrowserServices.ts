@@ -3,7 +3,6 @@ import { v4 as createUuid } from 'uuid';
 
 import { openSocket } from '../../src/services/device/openSocket';
 import type { KeyValueStorage, Services, Unsubscribe } from '../../src/services/device/services';
-import { DEV_API_PORT } from '../ports';
 import { createBrowserFiles, createBrowserImages } from './browserFiles';
 
 declare global {
@@ -29,10 +28,10 @@ function subscribeToEvents(eventNames: string[], listener: () => void): Unsubscr
 }
 
 /** Stand-ins for the phone's services in the browser preview. */
-export function createBrowserServices(): Services {
+export function createBrowserServices(apiUrl: string): Services {
   const imageStorage = createIndexedDbStorage('images');
   return {
-    apiUrl: window.previewApiUrl ?? `http://${window.location.hostname}:${DEV_API_PORT}`,
+    apiUrl: window.previewApiUrl ?? apiUrl,
     fetch: (request) => fetch(request),
     openSocket,
     storage: createIndexedDbStorage('storage'),
