@@ -12,10 +12,10 @@ export interface TestServices extends Services {
   emitForeground: () => void;
 }
 
-type Server = Pick<Services, 'apiUrl' | 'fetch' | 'openSocket'>;
+export type ApiServer = Pick<Services, 'apiUrl' | 'fetch' | 'openSocket'>;
 
 /** In-memory device services. Replace a member to make it fail or to observe it. */
-export function createTestServices({ apiUrl, fetch, openSocket }: Server): TestServices {
+export function createTestServices({ apiUrl, fetch, openSocket }: ApiServer): TestServices {
   const networkListeners = new Set<(isConnected: boolean) => void>();
   const foregroundListeners = new Set<() => void>();
   const fileContents = new Map<string, string>();

@@ -64,11 +64,7 @@ export function createApi(
     }
     const newTokens = credentials.getTokens();
     // A request must never be repeated in the name of a user who signed in meanwhile.
-    if (newTokens?.accountId !== tokens.accountId) return response;
-
-    const secondResponse = await sendWithToken(request, newTokens);
-    if (secondResponse.status === 401) await discardTokens(newTokens);
-    return secondResponse;
+    return newTokens?.accountId === tokens.accountId ? sendWithToken(request, newTokens) : response;
   }
 
   async function refreshTokens(tokens: Tokens): Promise<void> {
@@ -80,12 +76,8 @@ export function createApi(
       // A 401 without the API's error body comes from a proxy or a captive portal.
       const { status, code } = toFailure(error);
       if (status !== 401 || code === 'unknown') throw error;
-      await discardTokens(tokens);
+      if (credentials.getTokens() === tokens) await credentials.onRefused();
     }
-  }
-
-  async function discardTokens(refusedTokens: Tokens): Promise<void> {
-    if (credentials.getTokens() === refusedTokens) await credentials.onRefused();
   }
 
   return api;

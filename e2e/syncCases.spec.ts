@@ -1,0 +1,412 @@
+/** Two phones on the real server, without a browser. */
+import { test as baseTest, expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import { buildProject } from '../dev/testing/factories';
+import { connectToServer } from '../dev/testing/nodeServer';
+import { buildCutPlan, buildQuoteRevision } from '../dev/testing/outputFactories';
+import { loseNextReply, type TestDevice } from '../dev/testing/TestDevice';
+import { TestTeam } from '../dev/testing/TestTeam';
+import type { DoorSpec } from '../src/services/api/records';
+import { priceDoors } from '../src/services/calculation/pricing';
+import { API_URL } from './support/addresses';
+
+const HOUR_MS = 3_600_000;
+
+/** Devices A and B, both synced and showing the project. */
+class Scenario {
+  readonly projectId: string;
+
+  constructor(
+    readonly team: TestTeam,
+    readonly a: TestDevice,
+    readonly b: TestDevice,
+  ) {
+    this.projectId = team.projectId;
+  }
+
+  getDoors = (device: TestDevice) => device.getDoors(this.projectId) ?? [];
+
+  addDoor = (device: TestDevice, fields: Partial<DoorSpec> = {}) =>
+    device.save('doors', this.team.calculateDoor(device, fields), null);
+
+  async addSharedDoor() {
+    await this.addDoor(this.a);
+    await this.syncBoth();
+  }
+
+  /** Saves the first door's form, which was opened on `door`. */
+  editDoor = (device: TestDevice, fields: Partial<DoorSpec>, door = this.getDoors(device)[0]) =>
+    device.save('doors', this.team.calculateDoor(device, { ...door, ...fields }), door.revision);
+
+  /** Does what an open project screen does. */
+  async writePrices(device: TestDevice) {
+    const { marginPct } = device.getProject(this.projectId)!;
+    const priced = await priceDoors({ doors: this.getDoors(device), marginPct });
+    const prices = priced.lines.map(({ door, cost, price }) => ({ ...door, cost, price }));
+    await device.workspace.edits.saveDoorPrices(this.projectId, prices);
+    return priced;
+  }
+
+  async syncBoth() {
+    for (const device of [this.a, this.b, this.a]) await device.reconnect();
+  }
+
+  expectDoorsOnBoth(doors: object[]) {
+    expect(this.getDoors(this.a)).toMatchObject(doors as never);
+    expect(this.getDoors(this.b)).toEqual(this.getDoors(this.a));
+  }
+}
+
+const test = baseTest.extend<{ scenario: Scenario }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  scenario: async ({}, use) => {
+    const team = new TestTeam(connectToServer(API_URL));
+    await use(new Scenario(team, await team.addOwner(), await team.addMember()));
+    await team.stop();
+  },
+});
+
+function refuseCurrentToken(device: TestDevice) {
+  let refusedHeader: string | null = null;
+  device.interceptRequest = (request, send) => {
+    refusedHeader ??= request.headers.get('Authorization');
+    if (request.headers.get('Authorization') === refusedHeader) {
+      request.headers.set('Authorization', 'Bearer expired');
+    }
+    return send(request);
+  };
+}
+
+test('stores 3 queued doors once after a lost reply and an expired token', async ({ scenario }) => {
+  const { a } = scenario;
+  a.isOffline = true;
+  for (const label of ['D1', 'D2', 'D3']) await scenario.addDoor(a, { label });
+  await a.sync();
+  loseNextReply(a);
+  await a.reconnect();
+  refuseCurrentToken(a);
+
+  await scenario.syncBoth();
+
+  scenario.expectDoorsOnBoth([{}, {}, {}]);
+  expect(a.queue).toMatchObject({ pendingMutations: [], rejectedMutations: [], conflicts: [] });
+});
+
+test("keeps B's later quantity when A replays a write", async ({ scenario }) => {
+  const { a, b } = scenario;
+  await scenario.addSharedDoor();
+  loseNextReply(a);
+  await scenario.editDoor(a, { qty: 2 });
+  await a.sync();
+  await b.sync();
+  await scenario.editDoor(b, { qty: 5 });
+  await b.sync();
+
+  await scenario.syncBoth();
+
+  scenario.expectDoorsOnBoth([{ qty: 5 }]);
+  expect(a.queue.conflicts).toEqual([]);
+});
+
+test('lets the later edit win although the earlier device is a day ahead', async ({ scenario }) => {
+  const { a, b } = scenario;
+  await scenario.addSharedDoor();
+  b.isOffline = true;
+  a.clockOffsetMs = 24 * HOUR_MS;
+  await scenario.editDoor(a, { qty: 2 });
+  await a.sync();
+  await scenario.editDoor(b, { qty: 5 });
+
+  await scenario.syncBoth();
+
+  scenario.expectDoorsOnBoth([{ qty: 5 }]);
+});
+
+test.describe('when A edits at 09:00 offline, B at 10:00, and A reconnects at 17:00', () => {
+  test.beforeEach(async ({ scenario }) => {
+    const { a, b } = scenario;
+    await scenario.addSharedDoor();
+    for (const [device, widthMm, ageHours] of [
+      [a, 1300, 8],
+      [b, 1250, 7],
+    ] as const) {
+      device.isOffline = true;
+      device.clockOffsetMs = -ageHours * HOUR_MS;
+      await scenario.editDoor(device, { widthMm });
+      await device.sync();
+      device.clockOffsetMs = 0;
+    }
+    await b.reconnect();
+    await scenario.syncBoth();
+  });
+
+  test("keeps B's door and shows A both versions", async ({ scenario }) => {
+    scenario.expectDoorsOnBoth([{ widthMm: 1250 }]);
+    await scenario.a.restart();
+    expect(scenario.a.queue.conflicts).toMatchObject([
+      { kind: 'doors', winner: 'stored', sent: { widthMm: 1300 }, stored: { widthMm: 1250 } },
+    ]);
+  });
+
+  test("lets A restore A's version", async ({ scenario }) => {
+    const { a } = scenario;
+    await a.workspace.remedies.restoreOtherVersion(a.queue.conflicts[0].id);
+    await scenario.syncBoth();
+    scenario.expectDoorsOnBoth([
+      { widthMm: 1300, parts: [{ lengthMm: 1300 }, { lengthMm: 2000 }] },
+    ]);
+    expect(a.queue.conflicts).toEqual([]);
+  });
+});
+
+test("keeps B's width when A recalculates offline", async ({ scenario }) => {
+  const { a, b, team, projectId } = scenario;
+  await scenario.addSharedDoor();
+  a.isOffline = true;
+  await scenario.editDoor(b, { widthMm: 1250 });
+  await b.sync();
+  await a.workspace.edits.saveDoorResults(projectId, [
+    team.calculateDoor(a, scenario.getDoors(a)[0]),
+  ]);
+
+  await scenario.syncBoth();
+
+  scenario.expectDoorsOnBoth([{ widthMm: 1250, parts: [{ lengthMm: 1250 }, { lengthMm: 2000 }] }]);
+  expect(a.queue.conflicts).toEqual([]);
+});
+
+test("prices A's offline width at B's later margin", async ({ scenario }) => {
+  const { a, b, projectId } = scenario;
+  await scenario.addSharedDoor();
+  a.isOffline = true;
+  await scenario.editDoor(a, { widthMm: 900 });
+  await b.editProject(projectId, { marginPct: 50 });
+  await scenario.writePrices(b);
+  await b.sync();
+
+  await scenario.syncBoth();
+  await scenario.writePrices(a);
+  await scenario.syncBoth();
+
+  // 2 × 900 + 2 × 2000 fit one bar of 900,000.
+  scenario.expectDoorsOnBoth([{ widthMm: 900, price: 1_350_000 }]);
+  expect(a.queue.conflicts).toEqual([]);
+});
+
+test('shows A the conflict when a new width arrives while its form is open', async ({
+  scenario,
+}) => {
+  const { a, b } = scenario;
+  await scenario.addSharedDoor();
+  const [openedDoor] = scenario.getDoors(a);
+  await scenario.editDoor(b, { widthMm: 1250 });
+  await scenario.syncBoth();
+
+  await scenario.editDoor(a, { note: 'Kitchen' }, openedDoor);
+  await a.sync();
+
+  expect(a.queue.conflicts).toMatchObject([
+    { winner: 'sent', sent: { widthMm: 1200 }, stored: { widthMm: 1250 } },
+  ]);
+});
+
+test('shares the bars of doors that two offline phones added', async ({ scenario }) => {
+  const { a, b, projectId } = scenario;
+  for (const device of [a, b]) {
+    device.isOffline = true;
+    await scenario.addDoor(device);
+    await scenario.writePrices(device);
+  }
+
+  await scenario.syncBoth();
+  const { components } = await scenario.writePrices(a);
+  await scenario.syncBoth();
+
+  expect(components.profiles).toBe(2_700_000);
+  expect(b.getProject(projectId)?.subtotal).toBe(3_240_000);
+});
+
+test('makes one mark of a bar that two phones mark', async ({ scenario }) => {
+  const { a, b, team, projectId } = scenario;
+  const plan = buildCutPlan(
+    { id: randomUUID(), projectId, profileId: team.profileId },
+    randomUUID(),
+  );
+  await a.workspace.edits.saveCutPlans([plan]);
+  await scenario.syncBoth();
+  for (const device of [a, b]) {
+    device.isOffline = true;
+    await device.workspace.edits.saveCutMarks(projectId, [
+      { planId: plan.id, barIndex: 3, isCut: true },
+    ]);
+  }
+
+  await scenario.syncBoth();
+
+  for (const device of [a, b]) {
+    expect(device.runtime.selectors.selectContents(device.state, projectId)).toMatchObject({
+      cutPlans: [{ bars: [{ barCount: 10 }] }],
+      cutMarks: [{ barIndex: 3, isCut: true }],
+    });
+  }
+});
+
+test('delivers every row of a revision that is larger than a page', async ({ scenario }) => {
+  const { a, b } = scenario;
+  let pageCount = 0;
+  b.interceptRequest = (request, send) => {
+    if (request.url.includes('cursor=')) pageCount += 1;
+    return send(request);
+  };
+  const records = Array.from({ length: 600 }, () => ({
+    ...buildProject({ id: randomUUID() }),
+    baseRevision: null,
+  }));
+  await a.runtime.api.PUT('/projects', { body: { records } });
+
+  await b.sync();
+
+  expect(b.runtime.selectors.selectProjects(b.state)).toHaveLength(601);
+  expect(pageCount).toBeGreaterThan(0);
+});
+
+test("keeps B's discount and status when A's offline quote arrives", async ({ scenario }) => {
+  const { a, b, projectId } = scenario;
+  const terms = { discount: { mode: 'percent', value: 5 }, status: 'inProduction' } as const;
+  a.isOffline = true;
+  await a.workspace.edits.saveQuoteRevision(buildQuoteRevision({ id: randomUUID(), projectId }));
+  await b.editProject(projectId, terms);
+  await b.sync();
+
+  await scenario.syncBoth();
+
+  expect([a.getProject(projectId), b.getProject(projectId)]).toMatchObject([terms, terms]);
+  expect(b.runtime.selectors.selectContents(b.state, projectId)?.quoteRevisions).toHaveLength(1);
+});
+
+test('applies the valid edits around a 422, and lists that one intact', async ({ scenario }) => {
+  const { a, team } = scenario;
+  const invalidDoor = { ...team.calculateDoor(a, { label: 'D2', sortIndex: 1 }), qty: 1000 };
+  a.isOffline = true;
+  await scenario.addDoor(a, { label: 'D1' });
+  await a.save('doors', invalidDoor, null);
+  await scenario.addDoor(a, { label: 'D3', sortIndex: 2 });
+
+  await scenario.syncBoth();
+
+  scenario.expectDoorsOnBoth([{ label: 'D1' }, { label: 'D3' }]);
+  expect(a.queue.rejectedMutations).toMatchObject([
+    {
+      failure: { status: 422, fields: { 'records.0.qty': ['max_value'] } },
+      mutation: { operation: { records: [invalidDoor] } },
+    },
+  ]);
+});
+
+test('resumes by itself after a kill during a send, and applies the edit once', async ({
+  scenario,
+}) => {
+  const { a, b } = scenario;
+  await scenario.addSharedDoor();
+  a.interceptRequest = async (request, send) => {
+    const response = await send(request);
+    if (request.method === 'PUT') await a.kill();
+    return response;
+  };
+  await scenario.editDoor(a, { qty: 2 });
+  await expect.poll(() => a.isAlive).toBe(false);
+  await b.sync();
+  const [appliedDoor] = scenario.getDoors(b);
+  a.interceptRequest = (request, send) => send(request);
+
+  await a.restart();
+
+  await expect.poll(() => a.queue.pendingMutations).toEqual([]);
+  expect(scenario.getDoors(a)).toMatchObject([{ qty: 2, revision: appliedDoor.revision }]);
+});
+
+test('delivers a write that commits while a pull is under way', async ({ scenario }) => {
+  const { a, b } = scenario;
+  b.interceptRequest = async (request, send) => {
+    const response = await send(request);
+    if (!request.url.includes('/sync')) return response;
+    b.interceptRequest = (nextRequest) => send(nextRequest);
+    await scenario.addDoor(a);
+    await a.sync();
+    return response;
+  };
+
+  await b.sync();
+  await b.sync();
+
+  expect(scenario.getDoors(b)).toHaveLength(1);
+});
+
+test("brings a colleague's change through the socket", async ({ scenario }) => {
+  await scenario.addDoor(scenario.a);
+  await expect.poll(() => scenario.getDoors(scenario.b)).toHaveLength(1);
+});
+
+test('rejects an edit of a deleted door, and restores the door with it on retry', async ({
+  scenario,
+}) => {
+  const { a, b, projectId } = scenario;
+  await scenario.addSharedDoor();
+  a.isOffline = true;
+  await scenario.editDoor(a, { widthMm: 1300 });
+  await b.workspace.edits.deleteRecord({
+    kind: 'doors',
+    id: scenario.getDoors(b)[0].id,
+    projectId,
+  });
+  await b.sync();
+  await scenario.syncBoth();
+  scenario.expectDoorsOnBoth([]);
+
+  await a.workspace.remedies.retryMutation(a.queue.rejectedMutations[0].mutationId);
+  await scenario.syncBoth();
+
+  scenario.expectDoorsOnBoth([{ widthMm: 1300 }]);
+});
+
+test("does not let a retried edit replace the same phone's newer one", async ({ scenario }) => {
+  const { a } = scenario;
+  await scenario.addSharedDoor();
+  a.clockOffsetMs = -HOUR_MS;
+  a.interceptRequest = async (request, send) =>
+    request.method === 'PUT' ? new Response(null, { status: 500 }) : send(request);
+  await scenario.editDoor(a, { widthMm: 1300 });
+  await a.sync();
+  await a.workspace.remedies.setMutationAside(a.queue.pendingMutations[0].id);
+  a.clockOffsetMs = 0;
+  a.interceptRequest = (request, send) => send(request);
+  await scenario.editDoor(a, { widthMm: 1250 });
+
+  await a.workspace.remedies.retryMutation(a.queue.rejectedMutations[0].mutationId);
+  await scenario.syncBoth();
+
+  scenario.expectDoorsOnBoth([{ widthMm: 1250 }]);
+  expect(a.queue.conflicts).toMatchObject([{ sent: { widthMm: 1300 } }]);
+});
+
+test('returns a deleted model as inactive when an offline door uses it', async ({ scenario }) => {
+  const { a, b, team } = scenario;
+  a.isOffline = true;
+  await scenario.addDoor(a);
+  await b.workspace.edits.deleteRecord({ kind: 'models', id: team.modelId });
+  await b.sync();
+
+  await scenario.syncBoth();
+
+  expect(b.runtime.selectors.selectCatalog(b.state).models[team.modelId]?.active).toBe(false);
+});
+
+test('closes the workshop on the phone of a removed member', async ({ scenario }) => {
+  const { a, b } = scenario;
+  const { data: team } = await a.runtime.api.GET('/workshop/team');
+  await a.runtime.api.DELETE('/workshop/members/{id}', {
+    params: { path: { id: team!.members[1].id } },
+  });
+  await expect.poll(() => b.state.session.endReason).toBe('removed');
+});
