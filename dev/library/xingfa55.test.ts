@@ -1,5 +1,5 @@
 /** Compares every Xingfa 55 model with the workshop's deduction table, restated in plain numbers. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getLibraryModel, getLibrarySystem, loadLibrary } from './loadLibrary';
 import { calculateCutList } from './referenceDoors';

@@ -21,11 +21,11 @@ import {
 } from '../../services/library/sampleForm';
 import { joinDetails } from '../../utils/formatMeasures';
 import { DrawingCard } from '../doors/DrawingCard';
+import { Note } from '../library/Note';
 import {
   Button,
   Screen,
   Section,
-  Text,
   useGoBack,
   useToast,
   useUnsavedChangesGuard,
@@ -117,9 +117,7 @@ export function SampleForm(props: { system: ProfileSystem; model: DoorModelInput
         next={fieldNames[0]}
       />
       <Section title={t('calibration.measurements.title')}>
-        <Text variant="caption" color="textMuted">
-          {hints.filter(Boolean).join(' ')}
-        </Text>
+        <Note text={hints.filter(Boolean).join(' ')} />
         {constants.map((constant) => (
           <MeasurementField
             key={constant.name}

@@ -23,12 +23,12 @@ import {
   FormTextField,
   Screen,
   Section,
-  Text,
   useToast,
   useUnsavedChangesGuard,
   useZodForm,
 } from '../ui';
 import { ModelStrip } from './ModelStrip';
+import { Note } from './Note';
 import { PriceFields } from './PriceFields';
 
 /** Shows a system from the library or from a file, takes its missing prices and imports it. */
@@ -84,9 +84,8 @@ export function ImportForm({ preview }: { preview: ImportPreview }): ReactElemen
           <ModelStrip file={file} />
         </Section>
       )}
-      {file.system.source !== '' && (
-        <Banner tone={needsCalibration ? 'warning' : 'neutral'} message={file.system.source} />
-      )}
+      {needsCalibration && <Banner tone="warning" message={t('library.templates.message')} />}
+      {file.system.source !== '' && <Note text={file.system.source} />}
       <FormTextField form={form} name="name" label={t('library.form.name')} />
       {stockLengthMm !== null && (
         <FormNumberField
@@ -97,17 +96,13 @@ export function ImportForm({ preview }: { preview: ImportPreview }): ReactElemen
           suffix="mm"
         />
       )}
+      {prices.length > 0 && <Note text={t('library.prices.hint')} />}
       <PriceFields form={form} prices={prices} systems={{ [file.system.id]: file.system }} />
       {pricedIds.length > 0 && (
         <Banner
           tone="success"
           message={t('library.form.pricesKept', { count: pricedIds.length })}
         />
-      )}
-      {prices.length > 0 && (
-        <Text variant="caption" color="textMuted">
-          {t('library.prices.hint')}
-        </Text>
       )}
     </Screen>
   );

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useLibrarySystems } from '../../hooks/useLibrary';
-import { ListRow, RowGroup, Screen, Section, spacing, Text } from '../ui';
+import { ListRow, RowGroup, Screen, Section } from '../ui';
 import { LibraryQueryState } from './LibraryQueryState';
 import { LibrarySystemCard } from './LibrarySystemCard';
+import { Note } from './Note';
 
 const GROUPS = [
   { key: 'ready', isTemplate: false },
@@ -29,9 +29,7 @@ export function LibraryScreen(): ReactElement {
     <Screen title={t('library.title')} onRefresh={() => query.refetch()}>
       {GROUPS.map(({ key, isTemplate }) => (
         <Section key={key} title={t(`library.${key}.title`)}>
-          <Text variant="caption" color="textMuted" style={styles.message}>
-            {t(`library.${key}.message`)}
-          </Text>
+          <Note text={t(`library.${key}.message`)} />
           {systems
             .filter((system) => system.isTemplate === isTemplate)
             .map((system) => (
@@ -51,7 +49,3 @@ export function LibraryScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
-});

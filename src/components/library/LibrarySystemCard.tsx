@@ -12,7 +12,7 @@ import { joinDetails } from '../../utils/formatMeasures';
 import { DoorElevation } from '../drawing';
 import { Badge, Card, Column, Icon, Row, Text } from '../ui';
 
-const THUMBNAIL_SIZE = 56;
+const THUMBNAIL_SIZE = 52;
 
 export function LibrarySystemCard({ system }: { system: LibrarySystemSummary }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import type { FormulaError } from '../calculation/formula';
 /** Why a file cannot be imported. */
 export type FileProblem =
   | { code: 'tooLarge' | 'notJson' | 'notSystemFile' }
-  | { code: 'unsupportedVersion'; version: string }
+  | { code: 'unsupportedVersion'; version: number }
   | { code: 'invalidField'; path: string; recordName: string | null; reason: FieldReason }
   | { code: 'duplicateName'; recordName: string; name: string }
   | { code: 'formula'; recordName: string; formulaName: string; error: FormulaError };

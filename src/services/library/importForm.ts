@@ -87,7 +87,7 @@ export function applyImportValues(file: SystemFile, values: ImportValues): Syste
   return {
     ...file,
     ...records,
-    system: { ...file.system, name: values.name },
+    system: { ...file.system, name: values.name, active: true },
     profiles: records.profiles.map((profile) => ({
       ...profile,
       stockLengthMm: values.stockLengthMm ?? profile.stockLengthMm,

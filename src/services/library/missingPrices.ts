@@ -31,10 +31,10 @@ function getWeightKey({ id }: ProfileInput): string {
 /** The active records of one system with the workshop's supplies, or of every active system. */
 export function selectPricedRecords(catalog: Catalog, systemId?: string): PricedRecords {
   return {
-    profiles: Object.values(catalog.profiles).filter((profile) =>
+    profiles: listSelectable(Object.values(catalog.profiles), null).filter((profile) =>
       systemId === undefined
-        ? profile.active && catalog.systems[profile.systemId]?.active
-        : profile.active && profile.systemId === systemId,
+        ? catalog.systems[profile.systemId]?.active
+        : profile.systemId === systemId,
     ),
     glassTypes: listSelectable(Object.values(catalog.glassTypes), null),
     accessories: listSelectable(Object.values(catalog.accessories), null),

@@ -14,12 +14,12 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Checks the format and version of a file. Its records are for the server to validate. */
+/** Checks the format and version of a file. All else is for the server to validate. */
 export function parseSystemFile(text: string): Record<string, unknown> {
   const { data: content } = envelopeSchema.safeParse(parseJson(text));
   if (!content) throw new SystemFileError({ code: 'notSystemFile' });
-  if (content.version !== SYSTEM_FILE_VERSION) {
-    const version = JSON.stringify(content.version ?? null);
+  const { version } = content;
+  if (typeof version === 'number' && version > SYSTEM_FILE_VERSION) {
     throw new SystemFileError({ code: 'unsupportedVersion', version });
   }
   return content;

@@ -70,7 +70,7 @@ describe('parseSystemFile', () => {
     [
       'a later version',
       '{"format": "cuachuan-system", "version": 2}',
-      { code: 'unsupportedVersion', version: '2' },
+      { code: 'unsupportedVersion', version: 2 },
     ],
   ])('refuses %s', (_, badText, problem) => {
     expect(() => parseSystemFile(badText)).toThrow(expect.objectContaining({ problem }));

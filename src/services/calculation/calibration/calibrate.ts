@@ -5,25 +5,32 @@ import {
   createModelScope,
   evaluateLength,
   evaluateModel,
-  findUsedNames,
+  getUsedConstants,
   type ModelAtSize,
 } from '../door';
-import { catchFormulaError, evaluateFormula, FormulaError } from '../formula';
+import { catchFormulaError, evaluateFormula, FormulaError, parseFormula } from '../formula';
 import type { Calibration, MeasurableConstant, MeasurementError, Sample } from './types';
 
 type ConstantValues = ReadonlyMap<string, number | null>;
 
-/** The constants that a door of the model can give, in the order that its formulas use them. */
+function listNameKeys(expression: string): string[] {
+  const formula = catchFormulaError(() => parseFormula(expression));
+  return formula instanceof FormulaError ? [] : formula.names.map(({ key }) => key);
+}
+
+/** The constants that a door of the model can give. Those of its variables come first. */
 export function getMeasurableConstants({
   model,
   system,
 }: Pick<ModelAtSize, 'model' | 'system'>): MeasurableConstant[] {
-  return [...findUsedNames(model, system)].flatMap((key) =>
-    system.constants.filter(
-      (constant): constant is MeasurableConstant =>
-        constant.calibration !== null && constant.name.toLowerCase() === key,
-    ),
-  );
+  const variableKeys = model.variables.flatMap(({ expr }) => listNameKeys(expr));
+  const getRank = ({ name }: SystemConstant): number => {
+    const index = variableKeys.indexOf(name.toLowerCase());
+    return index === -1 ? variableKeys.length : index;
+  };
+  return getUsedConstants(model, system)
+    .filter((constant): constant is MeasurableConstant => constant.calibration !== null)
+    .sort((first, second) => getRank(first) - getRank(second));
 }
 
 function applyValues(constants: SystemConstant[], values: ConstantValues): SystemConstant[] {

@@ -27,7 +27,7 @@ export function calibrateSystem(input: {
   return { system: { ...system, constants }, models, model, size, measurements };
 }
 
-/** Calculates the sample as a door of the calibrated system, without glass type or hardware. */
+/** Calculates the sample as a door of the calibrated system, without hardware. */
 export function calculateSampleDoor(
   { system, model, size }: SystemCalibration,
   context: CalculationContext,
@@ -48,7 +48,7 @@ export function calculateSampleDoor(
       label: '',
       modelId: model.id,
       qty: 1,
-      glassTypeId: null,
+      glassTypeId: Object.values(catalog.glassTypes).find(({ active }) => active)?.id ?? null,
       color: system.colors[0]?.name ?? '',
       accessorySetId: null,
       hingeSide: 'left',

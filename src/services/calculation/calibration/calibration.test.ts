@@ -142,15 +142,12 @@ describe('calibrate', () => {
 });
 
 describe('getMeasurableConstants', () => {
-  test('lists a sash before the glass that depends on it', () => {
+  test('lists the sash, then the glass, then the other parts', () => {
     const model = getLibraryModel(blank, 'swing-door-1');
 
     const names = getMeasurableConstants({ model, system: blank.file.system }).map((c) => c.name);
 
-    expect(names.slice(0, 2).sort()).toEqual([
-      'door1SashWidthDeduction',
-      'doorSashHeightDeduction',
-    ]);
+    expect(names).toEqual(Object.keys(DOOR_V1_MEASUREMENTS_MM));
   });
 });
 

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing, Text } from '../ui';
+
+/** Muted text between cards, aligned with the section titles. */
+export function Note({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="caption" color="textMuted" style={styles.note}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: spacing.xs } });
