@@ -103,6 +103,18 @@ test('check 8: a new profile price changes the total only on Recalculate', async
   await expect(page.getByRole('button', { name: 'Recalculate' })).toBeHidden();
 });
 
+test('"Save and add another" returns to the width, and Next moves on', async ({
+  page,
+  openForm,
+}) => {
+  await openForm();
+  await fillSize(page, '1200', '2000');
+  await page.getByRole('button', { name: 'Save and add another' }).click();
+  await expect(page.getByRole('textbox', { name: 'Width (mm)' })).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('textbox', { name: 'Height (mm)' })).toBeFocused();
+});
+
 test('a half-filled form is offered again after the app restarts', async ({ page, openForm }) => {
   const projectRoute = await openForm();
   await fillSize(page, '1234', '2');

@@ -35,9 +35,9 @@ export function CostSection({
     );
   }
 
-  const ownPriceLabel = t(isBelowCost ? 'doors.price.belowCost' : 'doors.result.profit');
+  const ownPriceLabel = t(isBelowCost ? 'quote.belowCost' : 'doors.result.profit');
   const pct = formatPlainDecimal(project.marginPct, language);
-  const sets = t('doors.result.setCount', { count: door.qty });
+  const sets = t('projects.setCount', { count: door.qty });
   return (
     <Section title={t('doors.result.cost')} detail={t('doors.contents.perSet')}>
       <MissingPricesNotice projectId={project.id} missingPrices={missingPrices} />

@@ -24,7 +24,7 @@ export function DoorFacts({ door }: { door: Door }): ReactElement {
     <Card>
       <Row justify="space-between" gap="md">
         <Stat label={t('doors.result.size')} value={formatSize(door)} />
-        <Badge tone="primary" label={t('doors.result.setCount', { count: door.qty })} />
+        <Badge tone="primary" label={t('projects.setCount', { count: door.qty })} />
       </Row>
       {choices ? <Text color="textMuted">{choices}</Text> : null}
       {door.note ? <Text>{door.note}</Text> : null}

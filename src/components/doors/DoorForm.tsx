@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useCatalog } from '../../hooks/useCatalog';
 import { useWorkshop } from '../../hooks/useWorkshop';
@@ -75,6 +75,8 @@ export function DoorForm(props: DoorFormProps): ReactElement {
 
   function showRefusal(errors: FieldErrors<DoorFormValues> = {}): void {
     setRefusedDoorId(draft.doorId);
+    // The open keyboard hides the quantity and the part errors.
+    if (!errors.widthMm && !errors.heightMm && !errors.parameters) Keyboard.dismiss();
     if (errors.label) setSheet('identity');
     else if (errors.priceOverride || errors.note) setSheet('options');
   }
@@ -135,7 +137,7 @@ export function DoorForm(props: DoorFormProps): ReactElement {
         height={windowHeight * (isCompact ? COMPACT_DRAWING_HEIGHT_RATIO : DRAWING_HEIGHT_RATIO)}
       />
       <SizeFields
-        {...{ form, values, preview }}
+        {...{ form, values, preview, isCompact }}
         model={records.model}
         shownErrors={isTyping ? 'none' : typedErrors}
         onFocusChange={setIsSizeFocused}
@@ -176,7 +178,7 @@ export function DoorForm(props: DoorFormProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stepper: { width: 148 },
+  stepper: { width: 136 },
   addButton: { flexShrink: 1, paddingHorizontal: spacing.md },
   saveButton: { minWidth: 72 },
   wideSaveButton: { width: '48%' },

@@ -99,6 +99,38 @@ describe('a saved door', () => {
     expect(screen.getByLabelText('Height (mm)')).toHaveDisplayValue('2100');
   });
 
+  it('saves a typed parameter and leaves a blank one to its default', async () => {
+    const parameters = ['H1', 'B1'].map((name) => ({
+      name,
+      label: name,
+      defaultExpr: 'W/2',
+      minMm: 100,
+      maxMm: 3000,
+    }));
+    const models = [{ ...buildModelWithRail('H1+B1'), parameters }];
+    const { workshop } = await openSavedDoor({
+      models,
+      doors: [buildCalculatedDoor({}, { models })],
+    });
+    typeText('H1 (mm)', '1.000');
+    await pressButton('Save');
+    await expectDoors(workshop, [{ parts: [{ lengthMm: 1600 }, { lengthMm: 2000 }] }]);
+    expect(workshop.find('doors', 'door-1').parameters).toEqual({ H1: 1000 });
+  });
+
+  it('takes the lengths of another model chosen in the form', async () => {
+    const otherModel = { ...buildModelWithRail('W-50'), id: 'model-2', name: 'Narrow frame' };
+    const { workshop } = await openSavedDoor({ models: [buildModel(), otherModel] });
+    await pressButton('Label and model');
+    await pressButton('Model: Fixed frame');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Narrow frame' }));
+    await pressButton('Done');
+    await pressButton('Save');
+    await expectDoors(workshop, [
+      { label: 'D1', modelId: 'model-2', parts: [{ lengthMm: 1150 }, {}] },
+    ]);
+  });
+
   it('shows the old and new length before it changes in production', async () => {
     const { workshop } = await openSavedDoor({
       projects: [buildProject({ status: 'inProduction' })],

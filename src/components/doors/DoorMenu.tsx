@@ -30,7 +30,7 @@ export function DoorMenu({ door, doors, project }: DoorMenuProps): ReactElement 
   }
 
   async function confirmDeletion(): Promise<void> {
-    const sets = t('doors.result.setCount', { count: door.qty });
+    const sets = t('projects.setCount', { count: door.qty });
     const { modelName } = door.snapshot;
     const sentences = [t('doors.result.deleteMessage', { modelName, widthMm, heightMm, sets })];
     if (project.status === 'inProduction') sentences.push(t('doors.result.deleteInProduction'));

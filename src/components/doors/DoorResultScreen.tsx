@@ -14,6 +14,7 @@ import { StaleDoorBanner } from '../recalculate/RecalculateBanner';
 import { Banner, Button, NotFoundState, PendingMark, Row, Screen, Section } from '../ui';
 import { CostSection } from './CostSection';
 import { AccessorySection, PaneSection, PartList } from './DoorContents';
+import { DoorDraftBanner } from './DoorDraftBanner';
 import { DoorFacts } from './DoorFacts';
 import { DoorMenu } from './DoorMenu';
 import { DrawingCard } from './DrawingCard';
@@ -58,6 +59,7 @@ function DoorResult({ door, doors, project }: DoorResultProps): ReactElement {
         </Row>
       }
     >
+      <DoorDraftBanner projectId={project.id} doorId={door.id} />
       <StaleDoorBanner door={door} />
       {door.snapshot.keptFormulaDigest !== null && (
         <Banner icon={Lock} message={t('doors.form.keptLengths')} />

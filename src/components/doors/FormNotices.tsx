@@ -9,7 +9,7 @@ import { areFormValuesEqual } from '../../services/doors/draft';
 import { toFormValues } from '../../services/doors/formSchema';
 import type { DoorPreview } from '../../services/doors/previewDoor';
 import { Banner, useConfirmDiscard } from '../ui';
-import { useDoorErrorText } from './useDoorErrorText';
+import { useDoorErrorListText } from './useDoorErrorText';
 import type { DoorFormState } from './useDoorForm';
 
 interface FormNoticesProps {
@@ -26,7 +26,7 @@ export function FormNotices(props: FormNoticesProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const confirmDiscard = useConfirmDiscard();
-  const getErrorText = useDoorErrorText();
+  const getErrorListText = useDoorErrorListText();
   const storedValues = door && toFormValues(door, language);
   // The stored door also changes for a moment when this form saves it.
   const isChangedElsewhere =
@@ -68,7 +68,7 @@ export function FormNotices(props: FormNoticesProps): ReactElement {
         <Banner
           tone="warning"
           title={t('doors.form.keptInvalid')}
-          message={preview.errors.map(getErrorText).join('\n')}
+          message={getErrorListText(preview.errors)}
         />
       )}
       {preview.keptResult && preview.keptReason === null && (

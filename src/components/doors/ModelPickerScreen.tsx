@@ -37,12 +37,20 @@ function EmptyCatalogState(): ReactElement {
   );
 }
 
-function ModelPicker({ projectId }: { projectId: string }): ReactElement {
+interface ModelPickerProps {
+  projectId: string;
+  /** The model of the project's last door, whose system the picker starts on. */
+  lastModelId: string | undefined;
+}
+
+function ModelPicker({ projectId, lastModelId }: ModelPickerProps): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const catalog = useCatalog();
   const [lastChoices] = useStoredValue(LAST_CHOICES_KEY, lastChoicesSchema);
-  const [systemId, setSystemId] = useState(lastChoices?.systemId ?? null);
+  const [systemId, setSystemId] = useState(
+    catalog.models[lastModelId ?? '']?.systemId ?? lastChoices?.systemId ?? null,
+  );
   const [query, setQuery] = useState<string | null>(null);
   const models = useMemo(() => listActiveModels(catalog), [catalog]);
   const header = { title: t('doors.picker.title'), backHref: `/projects/${projectId}` };
@@ -108,7 +116,9 @@ export function ModelPickerScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <ProjectGate title={t('doors.picker.title')}>
-      {(project) => <ModelPicker projectId={project.id} />}
+      {(project, { doors }) => (
+        <ModelPicker projectId={project.id} lastModelId={doors[doors.length - 1]?.modelId} />
+      )}
     </ProjectGate>
   );
 }

@@ -21,23 +21,25 @@ export function OptionsButton({ values, modelOptions, onPress }: OptionsButtonPr
   const fieldStyles = useFieldStyles();
   const { glassTypes, accessorySets } = useCatalog();
   const glassName = glassTypes[values.glassTypeId ?? '']?.name ?? t('doors.options.noGlass');
-  const materials = joinDetails([values.color, modelOptions.hasGlass && glassName]);
-  const details = joinDetails([
+  const hardwareName =
+    accessorySets[values.accessorySetId ?? '']?.name ?? t('doors.options.noHardware');
+  const title = joinDetails([
+    values.color,
     modelOptions.hasDirection && t(`doors.options.${values.opensInward ? 'inward' : 'outward'}`),
-    accessorySets[values.accessorySetId ?? '']?.name ?? t('doors.options.noHardware'),
   ]);
+  const summary = joinDetails([title, modelOptions.hasGlass && glassName, hardwareName]);
   return (
     <Touchable
-      aria-label={t('doors.form.optionsSummary', { summary: joinDetails([materials, details]) })}
+      aria-label={t('doors.form.optionsSummary', { summary })}
       onPress={onPress}
       style={[fieldStyles.frame, styles.button]}
     >
       <Column gap="none" fill>
-        <Text variant="label" weight="semibold" numberOfLines={1}>
-          {materials || t('doors.form.options')}
+        <Text variant="label" weight="semibold" numberOfLines={2}>
+          {title || t('doors.form.options')}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {details}
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          {modelOptions.hasGlass ? glassName : hardwareName}
         </Text>
       </Column>
       <Icon icon={ChevronRight} size={18} />
@@ -46,5 +48,5 @@ export function OptionsButton({ values, modelOptions, onPress }: OptionsButtonPr
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, minHeight: 60, gap: 0, paddingRight: spacing.sm },
+  button: { flex: 1, minHeight: 60, gap: 0, paddingVertical: spacing.xs, paddingRight: spacing.sm },
 });

@@ -12,7 +12,7 @@ import { formatInteger } from '../../utils';
 import { Banner, Button, Card, Column, Icon, Row, SectionHeader, Text } from '../ui';
 import { AccessorySection, PaneSection, PartList } from './DoorContents';
 import { getErrorFieldName } from './SizeFields';
-import { useDoorErrorText } from './useDoorErrorText';
+import { useDoorErrorListText } from './useDoorErrorText';
 
 function SizeHint({ model }: { model: DoorModelInput }): ReactElement {
   const { t } = useTranslation();
@@ -43,12 +43,12 @@ function PartErrors({
   model: DoorModelInput;
 }): ReactElement {
   const { t } = useTranslation();
-  const getErrorText = useDoorErrorText();
+  const getErrorListText = useDoorErrorListText();
   const hasCode = (...codes: DoorError['code'][]): boolean =>
     errors.some(({ code }) => codes.includes(code));
   return (
     <Column gap="xs">
-      <Banner tone="danger" message={errors.map(getErrorText).join('\n')} />
+      <Banner tone="danger" message={getErrorListText(errors)} />
       {hasCode('missingConstant') && (
         <Button
           variant="text"

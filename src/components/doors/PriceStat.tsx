@@ -23,7 +23,7 @@ export function PriceStat({ pricing }: PriceStatProps): ReactElement {
     <View style={styles.container}>
       <Stat
         variant="heading"
-        label={t(pricing?.isBelowCost ? 'doors.price.belowCost' : labelKey)}
+        label={t(pricing?.isBelowCost ? 'quote.belowCost' : labelKey)}
         value={price === null ? emptyText : formatMoney(price, language)}
         color={isPriceMissing || pricing?.isBelowCost ? 'warning' : 'text'}
       />

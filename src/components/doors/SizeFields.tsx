@@ -61,12 +61,13 @@ interface SizeFieldsProps {
   preview: DoorPreview;
   /** `typed` leaves out the fields that are still blank. */
   shownErrors: 'none' | 'typed' | 'all';
+  isCompact: boolean;
   onFocusChange: (isFocused: boolean) => void;
 }
 
 /** The width, the height and the model's parameters, with their errors under the row. */
 export function SizeFields(props: SizeFieldsProps): ReactElement {
-  const { form, values, model, preview, shownErrors, onFocusChange } = props;
+  const { form, values, model, preview, shownErrors, isCompact, onFocusChange } = props;
   const { t } = useTranslation();
   const getFieldErrorText = useFieldErrorText();
   const getDoorErrorText = useDoorErrorText();
@@ -91,6 +92,10 @@ export function SizeFields(props: SizeFieldsProps): ReactElement {
     return t('doors.form.fieldError', { name: title, message });
   });
 
+  const defaultedTitles = fields
+    .filter(({ text, defaultMm }) => !text && typeof defaultMm === 'number')
+    .map(({ title }) => title);
+
   return (
     <View>
       <Row wrap align="flex-end">
@@ -111,6 +116,9 @@ export function SizeFields(props: SizeFieldsProps): ReactElement {
       {fields.map(({ name }, index) => (
         <FieldMessage key={name} error={messages[index]} />
       ))}
+      {defaultedTitles.length > 0 && !isCompact && (
+        <FieldMessage hint={t('doors.form.defaultUsed', { names: defaultedTitles.join(', ') })} />
+      )}
     </View>
   );
 }

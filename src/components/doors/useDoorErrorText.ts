@@ -38,3 +38,10 @@ export function useDoorErrorText(): (error: DoorError) => string {
     }
   };
 }
+
+/** Returns a function that words a door's errors, as a bulleted list when there are several. */
+export function useDoorErrorListText(): (errors: readonly DoorError[]) => string {
+  const getErrorText = useDoorErrorText();
+  return (errors) =>
+    errors.map((error) => (errors.length > 1 ? '• ' : '') + getErrorText(error)).join('\n');
+}

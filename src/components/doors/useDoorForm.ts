@@ -30,6 +30,9 @@ import { createDraft, createEditDraft, openDraft } from '../../services/doors/op
 import { getNextLabel } from '../../services/doors/suggestLabel';
 import { useUnsavedChangesGuard, useZodForm } from '../ui';
 
+/** A plain reset forgets the inputs, and the Next key could no longer focus them. */
+const RESET_OPTIONS = { keepFieldsRef: true };
+
 export type DoorFormControl = UseFormReturn<DoorFormValues, unknown, DoorFields>;
 
 interface DoorFormInput {
@@ -107,7 +110,7 @@ export function useDoorForm(input: DoorFormInput): DoorFormState {
 
   function startDraft(newDraft: DoorDraft): void {
     closeDraft();
-    form.reset(newDraft.values);
+    form.reset(newDraft.values, RESET_OPTIONS);
     openDraftRef.current = newDraft;
     setOpened({ draft: newDraft, isRestored: false });
   }
@@ -122,7 +125,7 @@ export function useDoorForm(input: DoorFormInput): DoorFormState {
       if (!newRecords) return;
       const newValues = applyModel(form.getValues(), newRecords, defaultsContext);
       // A saved door's label may already be written on cut pieces.
-      form.reset(door ? { ...newValues, label: values.label } : newValues);
+      form.reset(door ? { ...newValues, label: values.label } : newValues, RESET_OPTIONS);
     },
     discardInput() {
       startDraft(

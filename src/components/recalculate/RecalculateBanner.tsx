@@ -47,6 +47,5 @@ export function StaleDoorBanner({ door }: { door: Door }): ReactElement | null {
   const context = { catalog: useCatalog(), workshop: useWorkshop() };
   const changes = mergeCatalogChanges(findCatalogChanges(door, context));
   if (changes.length === 0) return null;
-  const message = t('recalculate.doorBanner', { change: summarizeChanges(changes, t) });
-  return <StaleBanner projectId={door.projectId} message={message} />;
+  return <StaleBanner projectId={door.projectId} message={summarizeChanges(changes, t)} />;
 }

@@ -118,7 +118,7 @@ function Recalculation({ project }: { project: Project }): ReactElement {
             staleDoor={item}
             oldPrice={oldPrices.get(item.door.id) ?? null}
             newPrice={newPrices.get(item.door.id) ?? null}
-            isKept={keptDoorIds.has(item.door.id)}
+            isKept={item.hasStaleLengths && keptDoorIds.has(item.door.id)}
             onKeptChange={(isKept) => setIsKept(item.door.id, isKept)}
           />
         )}
@@ -127,6 +127,7 @@ function Recalculation({ project }: { project: Project }): ReactElement {
             <RecalculationSummary
               oldTotal={current.totals?.total ?? null}
               newTotal={newTotals?.total ?? null}
+              includesVat={project.vatOn}
               changes={changes}
               resizedDoorCount={resizedDoors.length}
               invalidDoorCount={unkeptDoors.filter(({ result }) => !result).length}

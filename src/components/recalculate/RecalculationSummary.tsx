@@ -42,13 +42,14 @@ interface RecalculationSummaryProps {
   /** Null while a price is missing. */
   oldTotal: number | null;
   newTotal: number | null;
+  includesVat: boolean;
   changes: readonly CatalogChange[];
   resizedDoorCount: number;
   invalidDoorCount: number;
 }
 
 export function RecalculationSummary(props: RecalculationSummaryProps): ReactElement {
-  const { oldTotal, newTotal, changes, resizedDoorCount, invalidDoorCount } = props;
+  const { oldTotal, newTotal, includesVat, changes, resizedDoorCount, invalidDoorCount } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const formatTotal = (total: number | null): string =>
@@ -60,7 +61,7 @@ export function RecalculationSummary(props: RecalculationSummaryProps): ReactEle
       <Stat
         variant="subheading"
         color="textMuted"
-        label={t('recalculate.oldTotal')}
+        label={t(includesVat ? 'recalculate.oldTotalWithVat' : 'recalculate.oldTotal')}
         value={formatTotal(oldTotal)}
       />
       <Stat variant="display" label={t('recalculate.newTotal')} value={formatTotal(newTotal)} />

@@ -8,7 +8,7 @@ import type { Door } from '../../services/api/records';
 import type { StaleDoor } from '../../services/calculation/door';
 import { formatMoney, formatSize, joinDetails } from '../../utils';
 import { SizeChangeRows } from '../doors/SizeChangeRows';
-import { useDoorErrorText } from '../doors/useDoorErrorText';
+import { useDoorErrorListText } from '../doors/useDoorErrorText';
 import { DoorElevation } from '../drawing';
 import { Banner, Card, Column, Divider, Row, spacing, Switch, Text } from '../ui';
 
@@ -25,7 +25,7 @@ export function StaleDoorCard(props: StaleDoorCardProps): ReactElement {
   const { door, result, errors, sizeChanges, hasStaleLengths } = staleDoor;
   const { t } = useTranslation();
   const language = useLanguage();
-  const getErrorText = useDoorErrorText();
+  const getErrorListText = useDoorErrorListText();
   const formatPrice = (price: number | null): string =>
     price === null ? t('doors.price.missing') : formatMoney(price, language);
 
@@ -52,11 +52,11 @@ export function StaleDoorCard(props: StaleDoorCardProps): ReactElement {
           </Row>
         </Column>
       </Row>
-      {errors.length > 0 && (
+      {errors.length > 0 && !isKept && (
         <Banner
           tone="danger"
           title={t('recalculate.invalidDoor')}
-          message={errors.map(getErrorText).join('\n')}
+          message={getErrorListText(errors)}
           action={{
             label: t('common.edit'),
             onPress: () => router.navigate(`/projects/${door.projectId}/doors/${door.id}/edit`),

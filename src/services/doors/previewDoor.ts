@@ -132,7 +132,7 @@ export function previewDoor(input: PreviewInput): DoorPreview {
     parameterDefaultsMm: Object.fromEntries(
       (isToSize ? model.parameters : []).map(({ name, defaultExpr }) => [
         name,
-        evaluateLength(defaultExpr, scope).value,
+        findParameterValue(sizes.data.parameters, name) ?? evaluateLength(defaultExpr, scope).value,
       ]),
     ),
     elevation:

@@ -38,12 +38,14 @@ export function createModelScope(
   ]);
 }
 
+/** Ignores case, but prefers the exact name. */
 export function findParameterValue(
   parameters: Readonly<Record<string, number>>,
   name: string,
 ): number | undefined {
   const key = name.toLowerCase();
-  return Object.entries(parameters).find(([candidate]) => candidate.toLowerCase() === key)?.[1];
+  const matches = Object.entries(parameters).filter(([other]) => other.toLowerCase() === key);
+  return (matches.find(([other]) => other === name) ?? matches[0])?.[1];
 }
 
 /** Returns each of `names` that repeats a built-in name or an earlier one, ignoring case. */

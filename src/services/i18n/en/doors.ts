@@ -30,6 +30,7 @@ export const doors: typeof vietnamese = {
     identity: 'Label and model',
     label: 'Label',
     labelInUse: 'Another door of this project has this label',
+    defaultUsed: '{{names}}: using the model’s default',
     enterSizes: 'Enter the outside width and height to see the cut lengths.',
     sizeRanges: 'Width {{minW}}–{{maxW}} mm · height {{minH}}–{{maxH}} mm',
     saveAndAdd: 'Save & add',
@@ -72,7 +73,6 @@ export const doors: typeof vietnamese = {
     estimatePerSet: 'Estimate per set',
     missing: 'No price',
     missingNames: 'No price or weight yet for {{names}}. You can still save the door.',
-    belowCost: 'Below cost',
   },
   contents: {
     cutLengths: 'Cut lengths',
@@ -86,8 +86,6 @@ export const doors: typeof vietnamese = {
   },
   result: {
     size: 'Outside size (mm)',
-    setCount_one: '{{count}} set',
-    setCount_other: '{{count}} sets',
     edit: 'Edit door',
     cost: 'Cost breakdown',
     components: {

@@ -5,7 +5,6 @@ export const recalculate: typeof vietnamese = {
   action: 'Recalculate',
   banner_one: '{{change}}, affecting {{count}} door',
   banner_other: '{{change}}, affecting {{count}} doors',
-  doorBanner: '{{change}} since this door was saved',
   andMore_one: '{{change}} ({{count}} more change)',
   andMore_other: '{{change}} ({{count}} more changes)',
   changes: {
@@ -24,6 +23,7 @@ export const recalculate: typeof vietnamese = {
   moreChanges_one: 'Show {{count}} more change',
   moreChanges_other: 'Show {{count}} more changes',
   oldTotal: 'Total now',
+  oldTotalWithVat: 'Total now, with VAT',
   newTotal: 'After recalculating',
   sameTotal: 'Same total',
   sameLengths: 'No cut length changes',

@@ -28,6 +28,7 @@ export const doors = {
     identity: 'Ký hiệu và mẫu cửa',
     label: 'Ký hiệu cửa',
     labelInUse: 'Công trình đã có cửa mang ký hiệu này',
+    defaultUsed: '{{names}}: đang dùng số mặc định của mẫu',
     enterSizes: 'Nhập rộng và cao phủ bì để xem kích thước cắt.',
     sizeRanges: 'Rộng {{minW}}–{{maxW}} mm · cao {{minH}}–{{maxH}} mm',
     saveAndAdd: 'Lưu & thêm',
@@ -70,7 +71,6 @@ export const doors = {
     estimatePerSet: 'Ước tính / bộ',
     missing: 'Thiếu giá',
     missingNames: 'Chưa có giá hoặc tỷ trọng: {{names}}. Vẫn lưu được cửa.',
-    belowCost: 'Thấp hơn giá vốn',
   },
   contents: {
     cutLengths: 'Kích thước cắt',
@@ -84,8 +84,6 @@ export const doors = {
   },
   result: {
     size: 'Phủ bì (mm)',
-    setCount_one: '{{count}} bộ',
-    setCount_other: '{{count}} bộ',
     edit: 'Sửa cửa',
     cost: 'Chi tiết giá thành',
     components: {
