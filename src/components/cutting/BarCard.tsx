@@ -16,6 +16,8 @@ import type { MarkBars } from './useBarMarking';
 
 interface BarCardProps {
   group: BarGroup;
+  /** A bar that was cut from other stock names its own length. */
+  planStockLengthMm: number;
   onOpen: (groupKey: string) => void;
   onMark: MarkBars;
 }
@@ -31,6 +33,7 @@ function useDiagramWidth(): number {
 
 export const BarCard = memo(function BarCard({
   group,
+  planStockLengthMm,
   onOpen,
   onMark,
 }: BarCardProps): ReactElement {
@@ -40,6 +43,8 @@ export const BarCard = memo(function BarCard({
   const { bars } = group;
   const title = joinDetails([formatBarsTitle(bars, t), bars.length > 1 && `×${bars.length}`]);
   const details = joinDetails([
+    group.stockLengthMm !== planStockLengthMm &&
+      t('cutting.summary.stock', { lengthMm: group.stockLengthMm }),
     t('cutting.bar.offcut', { offcutMm: group.offcutMm }),
     `${formatDecimal(getBarYieldPct(group), language, 1)}%`,
   ]);

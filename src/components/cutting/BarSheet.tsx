@@ -43,7 +43,9 @@ export function BarSheet({ group, planLabel, onMark, onClose }: BarSheetProps): 
         uncutCount > 0 ? (
           <Button
             icon={Check}
-            label={t('cutting.bar.mark', { count: uncutCount })}
+            label={t(uncutCount === 1 ? 'cutting.bar.mark' : 'cutting.bar.markAll', {
+              count: uncutCount,
+            })}
             onPress={toggleAllBars}
           />
         ) : (

@@ -11,6 +11,7 @@ import { Button, Screen, useToast } from '../ui';
 import { PlanChips } from './PlanChips';
 import { PlanList } from './PlanList';
 import { PlanningFallback } from './PlanningFallback';
+import { StaleLengthsBanner } from './StaleLengthsBanner';
 
 function ProjectCuttingPlan({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
@@ -71,6 +72,7 @@ function ProjectCuttingPlan({ project }: { project: Project }): ReactElement {
         />
       }
     >
+      <StaleLengthsBanner projectId={projectId} />
       <PlanList
         key={plan.key}
         projectId={projectId}

@@ -21,12 +21,12 @@ export function PieceRow({ piece, pieceCount }: PieceRowProps): ReactElement {
       <Column gap="none" fill>
         <Text variant="heading">{piece.doorLabel}</Text>
         <Text color="textMuted">{piece.partName}</Text>
-      </Column>
-      <Column gap="xs" align="center">
-        <AngleIcon startAngle={piece.startAngle} endAngle={piece.endAngle} />
-        <Text variant="caption" tabular>
-          {formatAngles(piece)}
-        </Text>
+        <Row>
+          <AngleIcon startAngle={piece.startAngle} endAngle={piece.endAngle} />
+          <Text weight="medium" tabular>
+            {formatAngles(piece)}
+          </Text>
+        </Row>
       </Column>
       <Row align="baseline" gap="xs">
         <Text variant="display" tabular align="right" style={styles.length}>
@@ -41,8 +41,8 @@ export function PieceRow({ piece, pieceCount }: PieceRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.card, paddingVertical: spacing.md },
+  row: { paddingHorizontal: spacing.card, paddingVertical: spacing.sm },
   swatch: { width: 8, alignSelf: 'stretch', borderRadius: radius.pill },
-  length: { minWidth: 88, fontSize: 34, lineHeight: 42 },
+  length: { fontSize: 34, lineHeight: 42 },
   count: { minWidth: 28 },
 });

@@ -11,7 +11,6 @@ import { OtherPlanNotice, OversizeNotice, ReassignedNotice, SurplusNotice } from
 import { listPlanItems, type PlanItem } from './planItems';
 import { PlanningProgress } from './PlanningProgress';
 import { PlanSummary } from './PlanSummary';
-import { StaleLengthsBanner } from './StaleLengthsBanner';
 import { useBarMarking } from './useBarMarking';
 
 interface PlanListProps {
@@ -60,7 +59,14 @@ export function PlanList({
           />
         );
       case 'bars':
-        return <BarCard group={item.group} onOpen={setOpenGroupKey} onMark={markBars} />;
+        return (
+          <BarCard
+            group={item.group}
+            planStockLengthMm={plan.stock.stockLengthMm}
+            onOpen={setOpenGroupKey}
+            onMark={markBars}
+          />
+        );
     }
   }
 
@@ -72,7 +78,6 @@ export function PlanList({
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
-        ListHeaderComponent={<StaleLengthsBanner projectId={projectId} />}
         onRefresh={syncNow}
       />
       {openGroup && (

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useStaleDoors } from '../../hooks/useStaleDoors';
 import { Banner, spacing } from '../ui';
 
-/** Warns against cutting or ordering to sizes that the formulas no longer give. */
+/** Warns against cutting or ordering to sizes that the formulas no longer give. It does not scroll. */
 export function StaleLengthsBanner({ projectId }: { projectId: string }): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
@@ -25,4 +25,6 @@ export function StaleLengthsBanner({ projectId }: { projectId: string }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});

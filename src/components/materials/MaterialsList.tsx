@@ -7,7 +7,6 @@ import { getProfileLabel } from '../../services/calculation/door';
 import type { Materials } from '../../services/calculation/materials';
 import { countPieces } from '../../services/calculation/planning';
 import { joinDetails } from '../../utils/formatMeasures';
-import { StaleLengthsBanner } from '../cutting/StaleLengthsBanner';
 import { Banner, Column, GroupedRow, List, SectionHeader, spacing } from '../ui';
 import { listMaterialItems, type MaterialItem } from './materialItems';
 import { MaterialRowContent } from './MaterialRowContent';
@@ -44,22 +43,19 @@ export function MaterialsList({
   }
 
   const header = (
-    <>
-      <StaleLengthsBanner projectId={projectId} />
-      <Column style={styles.cardEnd}>
-        <MaterialsSummary materials={materials} purchaseCost={purchaseCost} />
-        {oversizeProfiles.map(({ key, profile, color, oversizePieces }) => (
-          <Banner
-            key={key}
-            tone="danger"
-            message={t('materials.oversize', {
-              profile: joinDetails([getProfileLabel(profile), color]),
-              count: countPieces(oversizePieces),
-            })}
-          />
-        ))}
-      </Column>
-    </>
+    <Column style={styles.cardEnd}>
+      <MaterialsSummary materials={materials} purchaseCost={purchaseCost} />
+      {oversizeProfiles.map(({ key, profile, color, oversizePieces }) => (
+        <Banner
+          key={key}
+          tone="danger"
+          message={t('materials.oversize', {
+            profile: joinDetails([getProfileLabel(profile), color]),
+            count: countPieces(oversizePieces),
+          })}
+        />
+      ))}
+    </Column>
   );
 
   return (

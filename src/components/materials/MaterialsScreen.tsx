@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useMaterials } from '../../hooks/useMaterials';
 import type { Project } from '../../services/api/records';
 import { PlanningFallback } from '../cutting/PlanningFallback';
+import { StaleLengthsBanner } from '../cutting/StaleLengthsBanner';
 import { ProjectGate } from '../projects/ProjectGate';
 import { Button, Screen } from '../ui';
 import { MaterialsList } from './MaterialsList';
@@ -46,6 +47,7 @@ function ProjectMaterials({ project }: { project: Project }): ReactElement {
         />
       }
     >
+      <StaleLengthsBanner projectId={projectId} />
       <MaterialsList
         projectId={projectId}
         materials={view.materials}

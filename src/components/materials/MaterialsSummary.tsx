@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import type { Materials } from '../../services/calculation/materials';
 import { formatInteger, formatMoney } from '../../utils';
 import { formatSquareMetres, formatWeight } from '../../utils/formatMeasures';
 import { Figure } from '../cutting/Figure';
-import { Card, Row, Stat } from '../ui';
+import { Button, Card, Row, Stat } from '../ui';
 
 interface MaterialsSummaryProps {
   materials: Materials;
@@ -16,19 +17,28 @@ interface MaterialsSummaryProps {
 export function MaterialsSummary({ materials, purchaseCost }: MaterialsSummaryProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const router = useRouter();
+  const costLabel = t('materials.summary.purchaseCost');
   const { barCount, barWeightKg, glassAreaMm2 } = materials.totals;
   return (
     <Card>
-      <Stat
-        label={t('materials.summary.purchaseCost')}
-        value={
-          purchaseCost === null
-            ? t('materials.summary.missingPrice')
-            : formatMoney(purchaseCost, language)
-        }
-        variant={purchaseCost === null ? 'heading' : 'display'}
-        color={purchaseCost === null ? 'warning' : 'text'}
-      />
+      {purchaseCost === null ? (
+        <Row justify="space-between">
+          <Stat
+            label={costLabel}
+            value={t('materials.summary.missingPrice')}
+            variant="heading"
+            color="warning"
+          />
+          <Button
+            variant="text"
+            label={t('quote.missing.enter')}
+            onPress={() => router.navigate('/library/prices')}
+          />
+        </Row>
+      ) : (
+        <Stat label={costLabel} value={formatMoney(purchaseCost, language)} variant="display" />
+      )}
       <Row wrap gap="md" align="flex-start">
         <Figure
           value={formatInteger(barCount, language)}

@@ -23,7 +23,7 @@ export function ProfileMaterialRow({ projectId, material }: ProfileMaterialRowPr
   const { profile, weightKg, barCount, cutBarCount } = material;
   const stockText = joinDetails([
     material.color,
-    t('cutting.summary.stock', { lengthMm: profile.stockLengthMm }),
+    t('cutting.summary.stock', { lengthMm: [...material.barCountsByLengthMm.keys()].join('/') }),
   ]);
   const usageText = joinDetails([
     formatMetres(material.lengthMm, language),

@@ -9,6 +9,7 @@ import {
 import {
   buildDoorWithPieces,
   buildPlanningSource,
+  markBars,
   storePlans,
 } from '../../../../dev/testing/planning';
 import { getProfilePlans } from '../planning';
@@ -78,6 +79,16 @@ describe('purchase cost', () => {
     const { profiles } = await summarizeDoors([buildDoor({ color: 'Oak' })], catalog);
 
     expect(calculateTotalPurchaseCost(profiles, catalog)).toBe(1_800_000);
+  });
+
+  test('counts a bar that was cut from other stock at its own length', async () => {
+    const source = markBars(await storePlans(buildPlanningSource()), [1]);
+    const catalog = buildCatalog({ profiles: [buildProfile({ stockLengthMm: 5800 })] });
+    const plans = getProfilePlans(await storePlans({ ...source, catalog }));
+
+    const { profiles } = summarizeMaterials(source.doors, plans);
+
+    expect(calculateTotalPurchaseCost(profiles, catalog)).toBe(1_180_000);
   });
 
   test('is null while a price is missing', async () => {

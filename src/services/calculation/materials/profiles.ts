@@ -13,6 +13,8 @@ export interface ProfileMaterial {
   /** The bars of the cutting plan, cut ones included. Oversize pieces are in none of them. */
   barCount: number;
   cutBarCount: number;
+  /** `barCount` by stock length. It has several when bars were cut before the length changed. */
+  barCountsByLengthMm: ReadonlyMap<number, number>;
   /** The weight of `barCount` whole bars. */
   barWeightKg: number | null;
   oversizePieces: CountedPiece[];
@@ -25,6 +27,14 @@ function calculateWeightKg({ kgPerM }: ProfileSnapshot, lengthMm: number): numbe
   return roundHalfUp(toFraction(kgPerM).mul(lengthMm).div(1000), WEIGHT_FRACTION_DIGITS);
 }
 
+function countBarsByLength({ stock, barGroups }: ProfilePlan): Map<number, number> {
+  const barCounts = new Map<number, number>();
+  for (const { stockLengthMm, bars } of barGroups) {
+    barCounts.set(stockLengthMm, (barCounts.get(stockLengthMm) ?? 0) + bars.length);
+  }
+  return barCounts.size > 0 ? barCounts : new Map([[stock.stockLengthMm, 0]]);
+}
+
 export function summarizeProfiles(plans: readonly ProfilePlan[]): ProfileMaterial[] {
   return plans.flatMap((plan) => {
     const { key, profile, color, barCount, cutBarCount, oversizePieces } = plan;
@@ -34,7 +44,12 @@ export function summarizeProfiles(plans: readonly ProfilePlan[]): ProfileMateria
       0,
     );
     const weightKg = calculateWeightKg(profile, lengthMm);
-    const barWeightKg = calculateWeightKg(profile, barCount * profile.stockLengthMm);
+    const barCountsByLengthMm = countBarsByLength(plan);
+    const stockMm = plan.barGroups.reduce(
+      (sumMm, group) => sumMm + group.stockLengthMm * group.bars.length,
+      0,
+    );
+    const barWeightKg = calculateWeightKg(profile, stockMm);
     return [
       {
         key,
@@ -44,6 +59,7 @@ export function summarizeProfiles(plans: readonly ProfilePlan[]): ProfileMateria
         weightKg,
         barCount,
         cutBarCount,
+        barCountsByLengthMm,
         barWeightKg,
         oversizePieces,
       },

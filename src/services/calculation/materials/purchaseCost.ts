@@ -7,13 +7,17 @@ type PriceCatalog = Pick<Catalog, 'profiles' | 'systems'>;
 
 /** The cost of a profile's whole bars at today's price, or null while that price is missing. */
 export function calculatePurchaseCost(
-  { profile, color, barCount }: ProfileMaterial,
+  { profile, color, barCountsByLengthMm }: ProfileMaterial,
   catalog: PriceCatalog,
 ): number | null {
   const systemId = catalog.profiles[profile.id]?.systemId;
   const colors = systemId === undefined ? [] : (catalog.systems[systemId]?.colors ?? []);
   const colorSurchargePct = colors.find(({ name }) => name === color)?.surchargePct ?? 0;
-  return calculateBarCost({ profile, colorSurchargePct, barCount });
+  return sumAmounts(
+    Array.from(barCountsByLengthMm, ([stockLengthMm, barCount]) =>
+      calculateBarCost({ profile: { ...profile, stockLengthMm }, colorSurchargePct, barCount }),
+    ),
+  );
 }
 
 export function calculateTotalPurchaseCost(
