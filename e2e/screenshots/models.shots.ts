@@ -70,6 +70,14 @@ test('the Model editor', async ({ page, t, seeder, signIn, capture }) => {
   await page.getByText(t('models.picture.hint')).scrollIntoViewIfNeeded();
   await capture('model-details');
 
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(t('common.picture.choose'));
+  await (
+    await fileChooser
+  ).setFiles({ name: 'model.png', mimeType: 'image/png', buffer: await page.screenshot() });
+  await page.getByText(t('common.picture.remove')).scrollIntoViewIfNeeded();
+  await capture('model-picture');
+
   await pressButton(t('common.moreActions'));
   await capture('model-menu');
 });
