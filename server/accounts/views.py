@@ -30,7 +30,7 @@ class SignUpView(PublicView):
         values = serializers.SignUpSerializer.parse(request.data)
         SIGN_UPS_BY_ADDRESS.count_request(get_client_address(request))
         session = services.sign_up(**values)
-        return Response(serializers.AuthSessionSerializer(session).data, status.HTTP_201_CREATED)
+        return Response(serializers.AuthSessionSerializer.dump(session), status.HTTP_201_CREATED)
 
 
 class SignInView(PublicView):
@@ -40,7 +40,7 @@ class SignInView(PublicView):
     def post(self, request: Request) -> Response:
         values = serializers.SignInSerializer.parse(request.data)
         SIGN_INS_BY_ADDRESS.count_request(get_client_address(request))
-        return Response(serializers.AuthSessionSerializer(services.sign_in(**values)).data)
+        return Response(serializers.AuthSessionSerializer.dump(services.sign_in(**values)))
 
 
 class RefreshView(PublicView):
@@ -77,7 +77,7 @@ class PasswordResetConfirmView(PublicView):
     def post(self, request: Request) -> Response:
         values = serializers.PasswordResetSerializer.parse(request.data)
         RESETS_BY_ADDRESS.count_request(get_client_address(request))
-        return Response(serializers.AuthSessionSerializer(confirm_password_reset(**values)).data)
+        return Response(serializers.AuthSessionSerializer.dump(confirm_password_reset(**values)))
 
 
 class PasswordChangeView(APIView):
@@ -90,7 +90,7 @@ class PasswordChangeView(APIView):
         """Revokes every earlier session, the caller's included."""
         values = serializers.PasswordChangeSerializer.parse(request.data)
         session = services.change_password(user=get_user(request), **values)
-        return Response(serializers.AuthSessionSerializer(session).data)
+        return Response(serializers.AuthSessionSerializer.dump(session))
 
 
 class AccountView(APIView):
@@ -98,7 +98,7 @@ class AccountView(APIView):
 
     @extend_schema(responses=serializers.AccountSerializer)
     def get(self, request: Request) -> Response:
-        return Response(serializers.AccountSerializer(request.user).data)
+        return Response(serializers.AccountSerializer.dump(request.user))
 
     @extend_schema(request=serializers.AccountDeletionSerializer, responses={204: None})
     def delete(self, request: Request) -> Response:
@@ -113,4 +113,4 @@ class DeletionSummaryView(APIView):
     @extend_schema(responses=serializers.DeletionSummarySerializer)
     def get(self, request: Request) -> Response:
         summary = services.summarize_account_deletion(get_user(request))
-        return Response(serializers.DeletionSummarySerializer(summary).data)
+        return Response(serializers.DeletionSummarySerializer.dump(summary))

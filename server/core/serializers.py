@@ -27,9 +27,18 @@ class ApiSerializer(serializers.Serializer[Any]):
     @classmethod
     def parse(cls, data: Any) -> dict[str, Any]:
         """Return the validated values of `data`, or raise `ValidationError`."""
-        serializer = cls(data=data)
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
+        return dict(get_shared_instance(cls).run_validation(data))
+
+    @classmethod
+    def dump(cls, instance: Any) -> dict[str, Any]:
+        """Return the JSON value of an object or a dict."""
+        return get_shared_instance(cls).to_representation(instance)
+
+
+@cache
+def get_shared_instance(serializer_class: type[ApiSerializer]) -> ApiSerializer:
+    """Building the fields costs more than using them, and an instance without data has no state."""
+    return serializer_class()
 
 
 def check_unique(values: Iterable[Hashable], *, field: str) -> None:

@@ -27,7 +27,7 @@ class ContentView(APIView):
 
         def save_records(write: WorkshopWrite) -> dict[str, Any]:
             records = save(write, project_id, values)
-            return self.reply_serializer({"revision": write.revision, "records": records}).data
+            return self.reply_serializer.dump({"revision": write.revision, "records": records})
 
         return run_mutation(request, save_records)
 

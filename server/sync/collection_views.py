@@ -38,7 +38,7 @@ def build_collection_view(collection: Collection[Any]) -> ViewFunction:
             workshop_id = get_workshop_id(request)
             revision = get_latest_revision(workshop_id)
             records = collection.select_records(workshop_id, scope)
-            return Response(list_serializer({"revision": revision, "records": records}).data)
+            return Response(list_serializer.dump({"revision": revision, "records": records}))
 
         @extend_schema(
             request=batch_serializer, responses=reply_serializer, parameters=MUTATION_PARAMETERS
@@ -49,7 +49,7 @@ def build_collection_view(collection: Collection[Any]) -> ViewFunction:
 
             def save_edits(write: WorkshopWrite) -> dict[str, Any]:
                 result = collection.save_edits(write, edits, scope)
-                return reply_serializer({**vars(result), "revision": write.revision}).data
+                return reply_serializer.dump({**vars(result), "revision": write.revision})
 
             return run_mutation(request, save_edits)
 

@@ -32,7 +32,7 @@ def render_team(request: Request) -> Response:
     members = workshop.members.select_related("user").order_by("joined_at")
     is_owner = members.filter(user=get_user(request), role=Member.Role.OWNER).exists()
     team = {"members": members, "invite_code": workshop.invite_code if is_owner else None}
-    return Response(serializers.TeamSerializer(team).data)
+    return Response(serializers.TeamSerializer.dump(team))
 
 
 class WorkshopCreationView(APIView):
@@ -44,7 +44,7 @@ class WorkshopCreationView(APIView):
     def post(self, request: Request) -> Response:
         values = serializers.WorkshopCreationSerializer.parse(request.data)
         services.create_workshop(user=get_user(request), **values)
-        return Response(AccountSerializer(request.user).data, status.HTTP_201_CREATED)
+        return Response(AccountSerializer.dump(request.user), status.HTTP_201_CREATED)
 
 
 class JoinView(APIView):
@@ -57,7 +57,7 @@ class JoinView(APIView):
         JOINS_BY_USER.count_request(user.email)
         JOINS_BY_ADDRESS.count_request(get_client_address(request))
         services.join_workshop(user=user, **values)
-        return Response(AccountSerializer(user).data)
+        return Response(AccountSerializer.dump(user))
 
 
 class TeamView(APIView):
@@ -123,11 +123,11 @@ class UploadCreationView(APIView):
         base64_text = serializers.UploadInputSerializer.parse(request.data)["base64"]
         UPLOADS_BY_USER.count_request(get_user(request).email)
         upload = create_upload(workshop_id=get_workshop_id(request), base64_text=base64_text)
-        return Response(serializers.UploadSerializer(upload).data, status.HTTP_201_CREATED)
+        return Response(serializers.UploadSerializer.dump(upload), status.HTTP_201_CREATED)
 
 
 class UploadView(APIView):
     @extend_schema(responses=serializers.UploadContentSerializer)
     def get(self, request: Request, id: UUID) -> Response:
         upload = get_object_or_404(Upload, workshop_id=get_workshop_id(request), id=id)
-        return Response(serializers.UploadContentSerializer(upload).data)
+        return Response(serializers.UploadContentSerializer.dump(upload))

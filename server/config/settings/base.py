@@ -41,13 +41,14 @@ INSTALLED_APPS = [
     "library",
 ]
 MIDDLEWARE = [
-    "core.logging.RequestLogMiddleware",
     "corsheaders.middleware.CorsMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # Synchronous and innermost, so Django runs the whole chain with one thread switch.
+    "core.logging.RequestLogMiddleware",
 ]
 # The largest body is an image, which base64 grows by a third. LimitedJSONParser limits the rest.
 DATA_UPLOAD_MAX_MEMORY_SIZE = MAX_REQUEST_BYTES * 4 // 3 + 1024

@@ -8,10 +8,11 @@ CORS_ALLOWED_ORIGINS = env.list("CORS_ALLOWED_ORIGINS", default=[])
 DATABASES = {"default": configure_database(env.str("DATABASE_URL"))}
 
 REDIS_URL = env.str("REDIS_URL")
+# The timeout must exceed the 5 s for which the layer blocks on a read, or idle sockets close.
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL]},
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
     }
 }
 CELERY_BROKER_URL = REDIS_URL

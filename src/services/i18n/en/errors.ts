@@ -6,6 +6,7 @@ export const errors: typeof vietnamese = {
   unknown: 'Something went wrong. Try again.',
   storage_failed:
     "Not saved: the phone's storage is full or failing. Free some space and try again.",
+  pdf_failed: "Could not create the PDF. Check the phone's free storage and try again.",
   server_error: 'The server has a problem. Try again in a few minutes.',
   mail_unavailable: 'Email cannot be sent right now. Try again in a few minutes.',
   throttled: 'Too many attempts. Wait a while and try again.',

@@ -1,10 +1,11 @@
-/** Keyed by `ApiError.code`. The app raises the first four itself; the server sends the rest. */
+/** Keyed by `ApiError.code`. The app raises the first five itself; the server sends the rest. */
 export const errors = {
   network: 'Không có kết nối. Hãy kiểm tra mạng rồi thử lại.',
   timeout: 'Máy chủ phản hồi quá lâu. Hãy thử lại.',
   unknown: 'Đã có lỗi xảy ra. Hãy thử lại.',
   storage_failed:
     'Chưa lưu được vì bộ nhớ điện thoại đầy hoặc bị lỗi. Hãy giải phóng bộ nhớ rồi thử lại.',
+  pdf_failed: 'Không tạo được tệp PDF. Hãy kiểm tra bộ nhớ trống của máy rồi thử lại.',
   server_error: 'Máy chủ đang gặp sự cố. Hãy thử lại sau ít phút.',
   mail_unavailable: 'Hiện chưa gửi được email. Hãy thử lại sau ít phút.',
   throttled: 'Bạn đã thử quá nhiều lần. Hãy đợi một lúc rồi thử lại.',
