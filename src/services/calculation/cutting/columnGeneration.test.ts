@@ -11,7 +11,7 @@ import { countBins } from './instance';
 
 function solveFromScratch(instance) {
   return runTaskSync(
-    solveRelaxation(instance, [], { targetBinCount: 0, cutoffBinCount: Infinity }),
+    solveRelaxation(instance, [], { targetBinCount: 0, gapRatio: 0, cutoffBinCount: Infinity }),
   );
 }
 

@@ -12,6 +12,15 @@ export interface Relaxation {
   patterns: Pattern[];
 }
 
+interface StopCriteria {
+  /** The fractional packing should fit in this many bins, or in the proven bound if that is more. */
+  targetBinCount: number;
+  /** Rounding needs no optimum: the share of the gap from the bound to the target that may remain. */
+  gapRatio: number;
+  /** A bound that reaches this count makes the packing useless. */
+  cutoffBinCount: number;
+}
+
 /** Smaller bin counts are an effect of the perturbation or of rounding. */
 export const BIN_TOLERANCE = 1e-4;
 /** Added to the demands in unequal amounts, so that degenerate pivots do not cycle. */
@@ -20,8 +29,6 @@ const PERTURBATION = 1e-6;
 const SMOOTHING_WEIGHTS = [0.7, 0.4, 0];
 /** The master problem is solved only roughly between pricing rounds, which cost less than pivots. */
 const MASTER_STOP_RATIO = 0.1;
-/** Rounding needs no optimum: this share of the way from the bound to the target is enough. */
-const ACCEPTED_GAP_RATIO = 0.9;
 const POOL_COLUMNS_PER_ITEM = 2;
 /** Leaves enough of the search's work to round a relaxation that has not converged. */
 const WORK_LIMIT = 26_000_000;
@@ -61,14 +68,11 @@ function selectCheapestColumns(
     .map(({ column }) => column);
 }
 
-/**
- * Gilmore and Gomory's column generation for the linear relaxation. It stops once the fractional
- * packing fits in `targetBinCount` or in the proven bound, or that bound reaches `cutoffBinCount`.
- */
+/** Gilmore and Gomory's column generation for the linear relaxation of `instance`. */
 export function* solveRelaxation(
   instance: Instance,
   initialPatterns: readonly Pattern[],
-  { targetBinCount, cutoffBinCount }: { targetBinCount: number; cutoffBinCount: number },
+  { targetBinCount, cutoffBinCount, gapRatio }: StopCriteria,
 ): Task<Relaxation> {
   const { capacity, sizes, demands } = instance;
   const simplex = createSimplex(instance);
@@ -96,7 +100,7 @@ export function* solveRelaxation(
   function* optimize(): Task<void> {
     while (Math.ceil(bound) < cutoffBinCount) {
       const gap = Math.max(targetBinCount, Math.ceil(bound)) - bound;
-      const targetObjective = bound + ACCEPTED_GAP_RATIO * gap + BIN_TOLERANCE;
+      const targetObjective = bound + gapRatio * gap + BIN_TOLERANCE;
       const columns = exchangeColumns.concat(pool);
       const pivotCount = yield* simplex.optimize(columns, targetObjective, MASTER_STOP_RATIO);
       if (simplex.getObjective() <= targetObjective) return;

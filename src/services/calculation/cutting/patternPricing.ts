@@ -15,7 +15,7 @@ interface PricingResult {
 
 /** The integer value of a dual of 1, that is, of one bin. */
 const BIN_VALUE = 1 << 26;
-const KNAPSACK_WORK_LIMIT = 600;
+const KNAPSACK_WORK_LIMIT = 4000;
 
 /**
  * The pricing problem of column generation: finds the most valuable pattern that holds each item.
