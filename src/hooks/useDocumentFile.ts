@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ApiError } from '../services/api/errors';
 import type { Language, QuoteRevisionInput } from '../services/api/records';
 import { loadUploadedImage } from '../services/api/uploads';
 import type { LocalFile } from '../services/device/services';
@@ -50,6 +51,8 @@ export function useDocumentFile(): DocumentFileCreator {
         setStep('pdf');
         const file = await files.createPdf(document);
         return { file, isLogoMissing: 'quote' in input && isLogoMissing(input.quote) };
+      } catch (error) {
+        throw new ApiError({ code: 'pdf_failed' }, `Creating the ${input.kind} PDF failed.`, error);
       } finally {
         setStep(null);
       }

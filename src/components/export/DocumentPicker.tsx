@@ -38,7 +38,7 @@ export function DocumentPicker({ value, onChange }: DocumentPickerProps): ReactE
               />
             </View>
             <Column gap="none" fill>
-              <Row wrap align="baseline" style={styles.title}>
+              <Row wrap gap="none" align="baseline" style={styles.title}>
                 <Text variant="subheading">{t(`documents.titles.${kind}`)}</Text>
                 <Text variant="caption" weight="semibold" color="primary">
                   {t(`exporting.kinds.${kind}.reader`)}
@@ -84,6 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primarySurface,
   },
   selectedTile: { backgroundColor: colors.primary },
-  title: { rowGap: 0 },
+  title: { columnGap: spacing.sm },
   omits: { flex: 1 },
 }));

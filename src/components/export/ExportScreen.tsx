@@ -25,7 +25,9 @@ function ProjectExport({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { document } = useLocalSearchParams<{ document?: string }>();
-  const [kind, setKind] = useState(DOCUMENT_KINDS.find((item) => item === document) ?? 'full');
+  const [kind, setKind] = useState<DocumentKind>(
+    DOCUMENT_KINDS.find((item) => item === document) ?? 'full',
+  );
   const [language, setLanguage] = useState<Language>('vi');
   const [isAskingAboutPrices, setIsAskingAboutPrices] = useState(false);
   const [result, setResult] = useState<(DocumentFile & { kind: DocumentKind }) | null>(null);

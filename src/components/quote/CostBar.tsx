@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CostComponents } from '../../services/calculation/pricing';
 import { Column, radius, Row, Text, useTheme } from '../ui';
+import { useFormatAmount } from './useFormatAmount';
 
 const SEGMENT_NAMES = ['profiles', 'glass', 'accessories', 'labour', 'margin'] as const;
 
-/** Where the selling price goes. The legend gives each share as text. */
+/** Where the selling price goes. The legend is in the order of the segments. */
 export function CostBar({
   components,
   profit,
@@ -17,28 +18,31 @@ export function CostBar({
 }): ReactElement {
   const { t } = useTranslation();
   const { costColors } = useTheme();
+  const formatAmount = useFormatAmount();
   const amounts = { ...components, margin: profit };
-  const segments = SEGMENT_NAMES.map((name) => ({ name, amount: amounts[name] ?? 0 })).filter(
-    ({ amount }) => amount > 0,
-  );
+  const segments = SEGMENT_NAMES.map((name) => ({
+    label: t(`quote.profit.components.${name}`),
+    color: costColors[name],
+    amount: amounts[name] ?? 0,
+  })).filter(({ amount }) => amount > 0);
   const sum = segments.reduce((total, { amount }) => total + amount, 0);
+  const description = segments
+    .map(({ label, amount }) => `${label} ${formatAmount(amount)}`)
+    .join(', ');
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" accessible role="img" aria-label={description}>
       <View style={styles.bar}>
-        {segments.map(({ name, amount }) => (
-          <View
-            key={name}
-            style={{ flex: (amount / sum) * 100, backgroundColor: costColors[name] }}
-          />
+        {segments.map(({ label, color, amount }) => (
+          <View key={label} style={{ flex: (amount / sum) * 100, backgroundColor: color }} />
         ))}
       </View>
-      <Row wrap gap="md" style={styles.legend}>
-        {segments.map(({ name, amount }) => (
-          <Row key={name} gap="xs">
-            <View style={[styles.dot, { backgroundColor: costColors[name] }]} />
+      <Row wrap gap="none" style={styles.legend}>
+        {segments.map(({ label, color }) => (
+          <Row key={label} gap="xs">
+            <View style={[styles.dot, { backgroundColor: color }]} />
             <Text variant="caption" color="textMuted">
-              {`${t(`quote.profit.components.${name}`)} ${Math.round((amount / sum) * 100)}%`}
+              {label}
             </Text>
           </Row>
         ))}
@@ -49,6 +53,6 @@ export function CostBar({
 
 const styles = StyleSheet.create({
   bar: { height: 10, flexDirection: 'row', gap: 2, borderRadius: radius.pill, overflow: 'hidden' },
-  legend: { rowGap: 2 },
+  legend: { columnGap: 10 },
   dot: { width: 9, height: 9, borderRadius: radius.pill },
 });

@@ -12,7 +12,7 @@ import { formatFieldNumber } from '../../services/forms';
 import { createDiscountSchema } from '../../services/forms/quoteSchemas';
 import { Button, Column, FormNumberField, FormSegmentedControl, Sheet, useZodForm } from '../ui';
 import { DetailRow } from './DetailRow';
-import { getProfitColor } from './ProfitCard';
+import { getProfitColor } from './getProfitColor';
 import { useFormatAmount } from './useFormatAmount';
 
 const MODES = ['amount', 'percent', 'agreedTotal'] as const;

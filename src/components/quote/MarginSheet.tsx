@@ -39,7 +39,7 @@ export function MarginSheet({
         name="marginPct"
         kind="percent"
         size="large"
-        label={t('quote.margin.title')}
+        label={t('quote.margin.label')}
         hint={t('quote.margin.hint')}
         onSubmit={saveMargin}
       />

@@ -14,30 +14,15 @@ import {
   calculateProfitAfterPurchase,
 } from '../../services/calculation/pricing';
 import { formatPlainDecimal } from '../../utils';
-import {
-  Button,
-  Card,
-  type ColorName,
-  Column,
-  Divider,
-  Icon,
-  Row,
-  spacing,
-  Stat,
-  Text,
-} from '../ui';
+import { Button, Card, Column, Divider, Icon, Row, spacing, Stat, Text } from '../ui';
 import { CostBar } from './CostBar';
 import { DetailRow } from './DetailRow';
+import { getProfitColor } from './getProfitColor';
 import { useFormatAmount } from './useFormatAmount';
 
 interface ProfitCardProps extends ProjectPricing {
   project: Project;
   onEditMargin: () => void;
-}
-
-export function getProfitColor(profit: number | null): ColorName {
-  if (profit === null) return 'textMuted';
-  return profit < 0 ? 'danger' : 'success';
 }
 
 /** A component of its own, so that the progress of the cutting search renders nothing else. */
@@ -121,7 +106,7 @@ export function ProfitCard({
 
 const styles = StyleSheet.create({
   // The button keeps its touch size without adding to the card's padding.
-  header: { marginVertical: -spacing.md, marginRight: -spacing.sm },
+  header: { marginVertical: -spacing.md },
   note: { flex: 1 },
   stat: { flexGrow: 1 },
 });

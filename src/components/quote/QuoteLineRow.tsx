@@ -9,11 +9,10 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { getBilledAreaM2, type PricedLine, sumAmounts } from '../../services/calculation/pricing';
 import { formatDecimal } from '../../utils';
-import { joinDetails } from '../../utils/formatMeasures';
 import { Badge, Button, Column, Icon, Row, spacing, Touchable } from '../ui';
 import { DetailRow } from './DetailRow';
+import { getProfitColor } from './getProfitColor';
 import { LineSummary } from './LineSummary';
-import { getProfitColor } from './ProfitCard';
 import { useFormatAmount } from './useFormatAmount';
 
 interface QuoteLineRowProps {
@@ -52,11 +51,8 @@ function LineDetails({
         value={formatAmount(margin)}
         color={getProfitColor(margin)}
       />
-      <DetailRow
-        label={joinDetails([t('quote.line.price'), areaRate])}
-        value={formatAmount(price)}
-        isTotal
-      />
+      <DetailRow label={t('quote.line.price')} value={formatAmount(price)} isTotal />
+      {areaRate && <DetailRow label={t('quote.price.modes.perM2')} value={areaRate} />}
       <Button
         variant="secondary"
         icon={Pencil}

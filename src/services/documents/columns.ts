@@ -9,9 +9,9 @@ import {
 } from './layout';
 import type { Locale } from './locale';
 
-export function createCheckColumn({ t }: Locale): TableColumn<unknown> {
+export function createCheckColumn({ labels }: Locale): TableColumn<unknown> {
   return {
-    title: t('documents.check'),
+    title: labels.check,
     widthPx: 50,
     align: 'right',
     getCell: () => createCheckBox(),

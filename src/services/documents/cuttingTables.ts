@@ -1,7 +1,6 @@
 import { formatDecimal } from '../../utils';
 import { formatAngles, formatWeight, joinDetails } from '../../utils/formatMeasures';
-import type { CountedPiece } from '../calculation/planning';
-import { addToTally, type PieceTally } from '../calculation/planning/pieces';
+import { mergeEqualPieces } from '../calculation/planning';
 import { drawBar } from '../drawing';
 import { createTableHeading } from './columns';
 import {
@@ -20,33 +19,30 @@ import {
 import type { Locale } from './locale';
 import type { CuttingRow, CuttingTable } from './types';
 
+type PieceEntry = ReturnType<typeof mergeEqualPieces>[number];
+
 /** Lists two pieces side by side. */
-function createPieceRow(pieces: readonly (CountedPiece | undefined)[]): Box {
+function createPieceRow(entries: readonly (PieceEntry | undefined)[]): Box {
   return createColumns(
-    pieces.flatMap((piece) => [
-      {
-        content: createFigure(piece ? `${piece.lengthMm} ×${piece.pieceCount}` : '', 'strong'),
-        widthPx: 62,
-      },
-      {
-        content: createText(
-          piece ? joinDetails([formatAngles(piece), piece.doorLabel, piece.partName]) : '',
-          'muted',
-        ),
-      },
-    ]),
+    entries.flatMap((entry) => {
+      if (!entry) return [];
+      const { piece, pieceCount } = entry;
+      const detail = joinDetails([formatAngles(piece), piece.doorLabel, piece.partName]);
+      return [
+        { content: createFigure(`${piece.lengthMm} ×${pieceCount}`, 'strong'), widthPx: 62 },
+        { content: createText(detail, 'muted') },
+      ];
+    }),
   );
 }
 
 /** The list under the diagram gives every piece in full, however short it is drawn. */
 function createBarCell(row: CuttingRow): Box {
-  const tally: PieceTally = new Map();
-  for (const piece of row.pieces) addToTally(tally, piece, 1);
   return createStack([
     createSpacer(3),
     createDrawing((width) => drawBar(row, { width })),
     createSpacer(3),
-    ...splitIntoPairs([...tally.values()]).map(createPieceRow),
+    ...splitIntoPairs(mergeEqualPieces(row.pieces)).map(createPieceRow),
   ]);
 }
 

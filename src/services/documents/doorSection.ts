@@ -18,29 +18,30 @@ import {
 import type { Locale } from './locale';
 import type { DoorSheet } from './types';
 
+const MAX_LARGE_LABEL_LENGTH = 16;
 const MIN_ELEVATION_HEIGHT_PX = 200;
 const MAX_ELEVATION_HEIGHT_PX = 380;
 
-function describeOpening({ elevation }: DoorSheet, { t }: Locale): string {
+function describeOpening({ elevation }: DoorSheet, { labels }: Locale): string {
   const { opening, opensInward, leafCount, hingeSide } = elevation;
-  if (opening === 'fixed' || opening === 'sliding') return t(`documents.door.${opening}`);
-  const direction = t(opensInward ? 'documents.door.inward' : 'documents.door.outward');
+  if (opening === 'fixed' || opening === 'sliding') return labels.door[opening];
+  const direction = opensInward ? labels.door.inward : labels.door.outward;
   const hasOneHingeSide = opening !== 'awning' && leafCount === 1;
-  return joinDetails([direction, hasOneHingeSide ? t(`documents.door.hinge.${hingeSide}`) : null]);
+  return joinDetails([direction, hasOneHingeSide ? labels.door.hinge[hingeSide] : null]);
 }
 
 function createFacts(door: DoorSheet, locale: Locale): Box {
-  const { t } = locale;
+  const { t, labels } = locale;
   const facts = [
-    { label: t('documents.door.outsideSize'), value: `${formatSize(door.elevation)} mm` },
-    { label: t('documents.quantity'), value: t('documents.door.setCount', { count: door.qty }) },
-    { label: t('documents.door.system'), value: joinDetails([door.systemName, door.color]) },
-    { label: t('documents.door.opening'), value: describeOpening(door, locale) },
-    { label: t('documents.door.view'), value: t('documents.door.fromOutside') },
-    { label: t('documents.door.accessorySet'), value: door.accessorySetName ?? '' },
+    { label: labels.door.outsideSize, value: `${formatSize(door.elevation)} mm` },
+    { label: labels.quantity, value: t('documents.door.setCount', { count: door.qty }) },
+    { label: labels.door.system, value: joinDetails([door.systemName, door.color]) },
+    { label: labels.door.opening, value: describeOpening(door, locale) },
+    { label: labels.door.view, value: labels.door.fromOutside },
+    { label: labels.door.accessorySet, value: door.accessorySetName ?? '' },
   ];
   return createStack([
-    createText(door.label, 'display'),
+    createText(door.label, door.label.length > MAX_LARGE_LABEL_LENGTH ? 'heading' : 'display'),
     createText(door.modelName, 'lead'),
     createSpacer(4),
     ...facts

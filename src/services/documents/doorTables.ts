@@ -20,24 +20,38 @@ import type { DoorSheet } from './types';
 
 type AccessoryPair = readonly (DoorSheet['accessories'][number] | undefined)[];
 
+const ANGLE_CELL_WIDTH_PX = 96;
 const TABLE_GAP = createSpacer(8);
 
-function createAngleCell(angles: EndAngles): Box {
-  return createColumns(
+function layOutAngleCell(angles: EndAngles): Box {
+  const block = createColumns(
     [
       { content: createDrawing(() => drawAngleIcon(angles)), widthPx: 32 },
       { content: createFigure(formatAngles(angles)), widthPx: 56 },
     ],
     { gapPx: 8, alignItems: 'center' },
-  );
+  )(ANGLE_CELL_WIDTH_PX);
+  return () => block;
 }
 
+/** By start angle, then end angle. Every part row reuses one of these. */
+const ANGLE_CELLS = {
+  45: {
+    45: layOutAngleCell({ startAngle: 45, endAngle: 45 }),
+    90: layOutAngleCell({ startAngle: 45, endAngle: 90 }),
+  },
+  90: {
+    45: layOutAngleCell({ startAngle: 90, endAngle: 45 }),
+    90: layOutAngleCell({ startAngle: 90, endAngle: 90 }),
+  },
+};
+
 function createCountColumns(qty: number, locale: Locale): TableColumn<{ count: number }>[] {
-  const { t } = locale;
+  const { labels } = locale;
   return [
-    { title: t('documents.door.perSet'), widthPx: 62, align: 'right', getCell: (row) => row.count },
+    { title: labels.door.perSet, widthPx: 62, align: 'right', getCell: (row) => row.count },
     {
-      title: t('documents.total'),
+      title: labels.total,
       widthPx: 56,
       align: 'right',
       style: 'strong',
@@ -53,7 +67,7 @@ function createAccessoryColumns(
   qty: number,
   locale: Locale,
 ): TableColumn<AccessoryPair>[] {
-  const { t, language } = locale;
+  const { labels, language } = locale;
   const formatQuantity = (count: number, setCount: number): string =>
     formatPlainDecimal(
       roundHalfUp(toFraction(count).mul(setCount), MAX_MEASURE_DECIMALS),
@@ -61,17 +75,17 @@ function createAccessoryColumns(
     );
   const columns: TableColumn<DoorSheet['accessories'][number]>[] = [
     {
-      title: t('documents.accessory'),
+      title: labels.accessory,
       getCell: ({ name, unit }) => (unit ? `${name} (${unit})` : name),
     },
     {
-      title: t('documents.door.perSet'),
+      title: labels.door.perSet,
       widthPx: 52,
       align: 'right',
       getCell: ({ count }) => createFigure(formatQuantity(count, 1)),
     },
     {
-      title: t('documents.total'),
+      title: labels.total,
       widthPx: 56,
       align: 'right',
       getCell: ({ count }) => createFigure(formatQuantity(count, qty), 'strong'),
@@ -91,18 +105,22 @@ function createAccessoryColumns(
 
 /** Returns the tables of a door's profiles, panes and accessories. */
 export function layOutDoorTables(door: DoorSheet, locale: Locale): Table[] {
-  const { t } = locale;
+  const { labels } = locale;
   const countColumns = createCountColumns(door.qty, locale);
   return [
     layOutTable({
       heading: TABLE_GAP,
       rows: door.parts,
       columns: [
-        { title: t('documents.part'), getCell: (part) => part.partName },
-        { title: t('documents.code'), widthPx: 130, getCell: (part) => part.profileLabel },
-        { title: t('documents.angles'), widthPx: 106, getCell: createAngleCell },
+        { title: labels.part, getCell: (part) => part.partName },
+        { title: labels.code, widthPx: 130, getCell: (part) => part.profileLabel },
         {
-          title: t('documents.length'),
+          title: labels.angles,
+          widthPx: 106,
+          getCell: (part) => ANGLE_CELLS[part.startAngle][part.endAngle],
+        },
+        {
+          title: labels.length,
           widthPx: 80,
           align: 'right',
           style: 'length',
@@ -115,10 +133,10 @@ export function layOutDoorTables(door: DoorSheet, locale: Locale): Table[] {
       heading: TABLE_GAP,
       rows: door.panes,
       columns: [
-        { title: t('documents.door.glass'), getCell: (pane) => pane.partName },
-        { title: t('documents.glassType'), widthPx: 206, getCell: (pane) => pane.glassName },
+        { title: labels.door.glass, getCell: (pane) => pane.partName },
+        { title: labels.glassType, widthPx: 206, getCell: (pane) => pane.glassName },
         {
-          title: t('documents.size'),
+          title: labels.size,
           widthPx: 110,
           align: 'right',
           getCell: (pane) => createFigure(formatSize(pane), 'length'),

@@ -5,6 +5,7 @@ import { drawElevation } from '../drawing';
 import {
   createDrawing,
   createFigure,
+  createSpacer,
   createStack,
   createText,
   layOutTable,
@@ -13,6 +14,7 @@ import {
 import type { Locale } from './locale';
 
 const PICTURE_HEIGHT_PX = 72;
+const ROW_PADDING = createSpacer(4);
 const DIGIT_WIDTH_PX = 7;
 
 /** Fits the column to its longest number, because a number must never wrap. */
@@ -35,6 +37,7 @@ export function layOutQuoteLines(lines: readonly QuoteLine[], { t, language }: L
     );
 
   return layOutTable({
+    heading: createSpacer(12),
     rows,
     columns: [
       {
@@ -47,9 +50,13 @@ export function layOutQuoteLines(lines: readonly QuoteLine[], { t, language }: L
         title: t('documents.quote.picture'),
         widthPx: 84,
         getCell: ({ line }) =>
-          createDrawing((width) =>
-            drawElevation(line.elevation, { width, height: PICTURE_HEIGHT_PX }),
-          ),
+          createStack([
+            ROW_PADDING,
+            createDrawing((width) =>
+              drawElevation(line.elevation, { width, height: PICTURE_HEIGHT_PX }),
+            ),
+            ROW_PADDING,
+          ]),
       },
       {
         title: t('documents.quote.item'),

@@ -2,6 +2,7 @@ import { formatAmountInWords, formatMoney } from '../../utils';
 import type { QuoteContent } from '../api/records';
 import {
   type Box,
+  CELL_PADDING_X_PX,
   createColumns,
   createFigure,
   createParagraphs,
@@ -20,7 +21,7 @@ import { listQuoteTotalRows } from './quoteTotalRows';
 import type { DocumentHeading, QuoteInput } from './types';
 
 const COLUMN_GAP_PX = 24;
-const TOTALS_WIDTH_PX = 340;
+const TOTALS_WIDTH_PX = 332;
 const SIGNATURE_HEIGHT_PX = 56;
 /** Content taller than this is left free to continue on the next page. */
 const MAX_UNBROKEN_HEIGHT_PX = 320;
@@ -29,37 +30,47 @@ function isShort(box: Box): boolean {
   return box(PAGE_WIDTH_PX).heightPx <= MAX_UNBROKEN_HEIGHT_PX;
 }
 
-function createParties({ revision }: QuoteInput, { t }: Locale): Box {
+function createParties({ revision }: QuoteInput, { t }: Locale): Box[] {
   const { client, clientPhone, projectName, site, workshop } = revision.content;
-  const createParty = (label: string, name: string, detail: string): { content: Box } => ({
-    content: createStack([
-      createText(label, 'muted'),
-      createText(name, 'heading'),
-      createText(detail),
-    ]),
-  });
+  const createParty = (label: string, name: string, details: Box[]): Box =>
+    createStack([createText(label, 'muted'), createText(name, 'heading'), ...details]);
   const dayCount = workshop.quoteValidityDays;
   const validity = dayCount > 0 ? t('documents.quote.validity', { count: dayCount }) : '';
-  return createColumns(
-    [
-      ...(client || clientPhone
-        ? [createParty(t('documents.quote.client'), client, clientPhone)]
-        : []),
-      createParty(t('documents.quote.project'), projectName, site),
-      {
-        ...createParty(t('documents.quote.number'), revision.number, validity),
-        widthPx: 150,
-        align: 'right',
-      },
-    ],
-    { gapPx: COLUMN_GAP_PX },
-  );
+  const clientColumns =
+    client || clientPhone
+      ? [{ content: createParty(t('documents.quote.client'), client, [createText(clientPhone)]) }]
+      : [];
+  const createRow = (siteDetails: Box[]): Box =>
+    createColumns(
+      [
+        ...clientColumns,
+        { content: createParty(t('documents.quote.project'), projectName, siteDetails) },
+        {
+          content: createParty(t('documents.quote.number'), revision.number, [
+            createText(validity),
+          ]),
+          widthPx: 150,
+          align: 'right',
+        },
+      ],
+      { gapPx: COLUMN_GAP_PX },
+    );
+  const siteParagraphs = createParagraphs(site);
+  return isShort(createRow(siteParagraphs))
+    ? [createRow(siteParagraphs)]
+    : [createRow([]), ...siteParagraphs];
 }
 
 function createTotals(content: QuoteContent, locale: Locale): Box[] {
   const { t, language } = locale;
+  // Lines the amounts up with those inside the table's cells.
+  const tableInset = { content: createSpacer(0), widthPx: CELL_PADDING_X_PX };
   const alignRight = (box: Box): Box =>
-    createColumns([{ content: createSpacer(0) }, { content: box, widthPx: TOTALS_WIDTH_PX }]);
+    createColumns([
+      { content: createSpacer(0) },
+      { content: box, widthPx: TOTALS_WIDTH_PX },
+      tableInset,
+    ]);
   const createRow = (label: string, amount: number, style: TextStyle): Box =>
     createStack([
       createSpacer(6),
@@ -83,7 +94,7 @@ function createTotals(content: QuoteContent, locale: Locale): Box[] {
       alignRight(createRule('strongRule')),
       alignRight(createRow(t('documents.quote.total'), content.total, 'total')),
       createSpacer(2),
-      createColumns([{ content: createText(words), align: 'right' }]),
+      createColumns([{ content: createText(words), align: 'right' }, tableInset]),
     ]),
   ];
   return isShort(createStack(rows)) ? [createStack(rows)] : rows;
@@ -134,7 +145,7 @@ export function createQuoteSection(quote: QuoteInput, locale: Locale): Section {
       'muted',
     ),
     createItems: () => [
-      createStack([createParties(quote, locale), createSpacer(12)]),
+      ...createParties(quote, locale),
       layOutQuoteLines(content.lines, locale),
       ...createTotals(content, locale),
       ...createClosing(content, locale),

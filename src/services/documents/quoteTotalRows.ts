@@ -5,7 +5,7 @@ import type { Locale } from './locale';
 /** Returns the rows above a quote's total. Their amounts add up to it. */
 export function listQuoteTotalRows(
   content: QuoteContent,
-  { t, language }: Locale,
+  { t, language }: Pick<Locale, 't' | 'language'>,
 ): { label: string; amount: number }[] {
   const { subtotal, extraCharges, discountAmount, vatPct, vatAmount } = content;
   const rows = [{ label: t('documents.quote.subtotal'), amount: subtotal }, ...extraCharges];

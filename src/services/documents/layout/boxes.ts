@@ -1,6 +1,6 @@
 import { type Drawing, renderSvg } from '../../drawing';
 import { countLines } from './countLines';
-import { type Html, markup, trustMarkup } from './html';
+import { escapeText, type Html, joinHtml, renderElement, trustMarkup } from './html';
 import { CHECK_BOX_SIZE_PX, TEXT_STYLES, type TextStyle } from './styles';
 
 /** Markup with an upper bound on its printed height. */
@@ -22,18 +22,22 @@ export interface ColumnSize {
 
 const RULE_HEIGHTS_PX = { accentRule: 3, strongRule: 1, faintRule: 1 };
 
+export function joinBlocks(blocks: readonly Block[]): Html {
+  return joinHtml(blocks.map((block) => block.html));
+}
+
 /** An empty `text` takes no space. */
 export function createText(text: string, style: TextStyle = 'body'): Box {
   const { sizePx, lineHeightPx } = TEXT_STYLES[style];
   return (widthPx) => ({
-    html: markup`<div class="${style}">${text}</div>`,
+    html: renderElement('div', `class="${style}"`, escapeText(text)),
     heightPx: text === '' ? 0 : countLines(text, sizePx, widthPx) * lineHeightPx,
   });
 }
 
 /** A number, size, angle or column title. It never wraps, so it needs no measuring. */
 export function createFigure(figure: string | number, style: TextStyle = 'body'): Box {
-  const html = markup`<div class="${style} figure">${figure}</div>`;
+  const html = renderElement('div', `class="${style} figure"`, escapeText(String(figure)));
   return () => ({ html, heightPx: TEXT_STYLES[style].lineHeightPx });
 }
 
@@ -47,16 +51,19 @@ export function createParagraphs(text: string, style: TextStyle = 'body'): Box[]
 }
 
 export function createSpacer(heightPx: number): Box {
-  return () => ({ html: markup`<div style="height:${heightPx}px"></div>`, heightPx });
+  return () => ({ html: renderElement('div', `style="height:${heightPx}px"`), heightPx });
 }
 
 export function createRule(kind: keyof typeof RULE_HEIGHTS_PX): Box {
-  return () => ({ html: markup`<div class="${kind}"></div>`, heightPx: RULE_HEIGHTS_PX[kind] });
+  return () => ({ html: renderElement('div', `class="${kind}"`), heightPx: RULE_HEIGHTS_PX[kind] });
 }
 
 export function createCheckBox(isChecked = false): Box {
   const className = isChecked ? 'checkBox checked' : 'checkBox';
-  return () => ({ html: markup`<div class="${className}"></div>`, heightPx: CHECK_BOX_SIZE_PX });
+  return () => ({
+    html: renderElement('div', `class="${className}"`),
+    heightPx: CHECK_BOX_SIZE_PX,
+  });
 }
 
 export function createDrawing(draw: (widthPx: number) => Drawing): Box {
@@ -68,7 +75,9 @@ export function createDrawing(draw: (widthPx: number) => Drawing): Box {
 
 export function createImage(dataUri: string, heightPx: number): Box {
   return (widthPx) => ({
-    html: markup`<img src="${dataUri}" alt="" width="${widthPx}" height="${heightPx}">`,
+    html: trustMarkup(
+      `<img src="${escapeText(dataUri)}" alt="" width="${widthPx}" height="${heightPx}">`,
+    ),
     heightPx,
   });
 }
@@ -77,7 +86,7 @@ export function createStack(boxes: readonly Box[]): Box {
   return (widthPx) => {
     const blocks = boxes.map((box) => box(widthPx));
     return {
-      html: markup`${blocks.map((block) => block.html)}`,
+      html: joinBlocks(blocks),
       heightPx: blocks.reduce((sum, block) => sum + block.heightPx, 0),
     };
   };
@@ -105,14 +114,14 @@ export function createColumns(
       ({ content, widthPx, align = 'left' }) => {
         const { html, heightPx } = content(widthPx);
         return {
-          html: markup`<div class="${align}" style="width:${widthPx}px">${html}</div>`,
+          html: renderElement('div', `class="${align}" style="width:${widthPx}px"`, html),
           heightPx,
         };
       },
     );
     const style = `gap:${gapPx}px;align-items:${alignItems}`;
     return {
-      html: markup`<div class="columns" style="${style}">${blocks.map((block) => block.html)}</div>`,
+      html: renderElement('div', `class="columns" style="${style}"`, joinBlocks(blocks)),
       heightPx: Math.max(0, ...blocks.map((block) => block.heightPx)),
     };
   };

@@ -1,27 +1,22 @@
 import escapeHtml from 'escape-html';
 
-/** Markup that is safe to embed. Only `markup` and `trustMarkup` create it. */
-export interface Html {
-  readonly markup: string;
-}
+/** Markup in which all user text is escaped. Only the functions of this module create it. */
+export type Html = string & { readonly brand: 'Html' };
 
-type HtmlValue = Html | readonly Html[] | string | number;
-
-function renderValue(value: HtmlValue): string {
-  if (typeof value === 'number') return String(value);
-  if (typeof value === 'string') return escapeHtml(value);
-  return 'markup' in value ? value.markup : value.map((item) => item.markup).join('');
-}
-
-/** A template tag that escapes every interpolated string. */
-export function markup(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
-  let result = literals[0] ?? '';
-  let index = 1;
-  for (const value of values) result += renderValue(value) + literals[index++];
-  return { markup: result };
+export function escapeText(text: string): Html {
+  return escapeHtml(text) as Html;
 }
 
 /** Wraps text that holds no unescaped user input, such as a rendered drawing or a style sheet. */
-export function trustMarkup(text: string): Html {
-  return { markup: text };
+export function trustMarkup(markup: string): Html {
+  return markup as Html;
+}
+
+export function joinHtml(parts: readonly Html[]): Html {
+  return parts.join('') as Html;
+}
+
+/** `attributes` is written as it is, so it must hold no unescaped user input. */
+export function renderElement(tagName: string, attributes: string, content = '' as Html): Html {
+  return `<${tagName}${attributes && ` ${attributes}`}>${content}</${tagName}>` as Html;
 }

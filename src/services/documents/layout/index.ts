@@ -13,5 +13,5 @@ export {
   splitIntoPairs,
 } from './boxes';
 export { renderPages, type Section } from './renderPages';
-export { PAGE_WIDTH_PX, type TextStyle } from './styles';
+export { CELL_PADDING_X_PX, PAGE_WIDTH_PX, type TextStyle } from './styles';
 export { getTableHeightPx, layOutTable, type Table, type TableColumn } from './table';

@@ -1,6 +1,6 @@
 import type { Language } from '../../api/records';
 import { type Box, createSpacer } from './boxes';
-import { type Html, markup, trustMarkup } from './html';
+import { escapeText, type Html, joinHtml, renderElement } from './html';
 import { paginate } from './paginate';
 import { PAGE_HEIGHT_PX, PAGE_WIDTH_PX, STYLE_SHEET } from './styles';
 import type { Table } from './table';
@@ -35,16 +35,16 @@ export function renderPages(input: {
   );
   const pageElements = pages.map(({ section, body }, pageIndex) => {
     const header = section.createHeader(`${pageIndex + 1}/${pages.length}`)(PAGE_WIDTH_PX);
-    return markup`<section>${header.html}${body}</section>`;
+    return renderElement('section', '', joinHtml([header.html, ...body]));
   });
-  return markup`<!DOCTYPE html>
+  return `<!DOCTYPE html>
 <html lang="${input.language}">
 <head>
 <meta charset="utf-8">
 <meta name="format-detection" content="telephone=no, date=no, address=no">
-<title>${input.title}</title>
-<style>${trustMarkup(STYLE_SHEET)}</style>
+<title>${escapeText(input.title)}</title>
+<style>${STYLE_SHEET}</style>
 </head>
-<body>${pageElements}</body>
-</html>`.markup;
+<body>${joinHtml(pageElements)}</body>
+</html>`;
 }

@@ -57,11 +57,11 @@ svg, img { display: block; }
 img { object-fit: contain; }
 table { width: 100%; table-layout: fixed; border-collapse: separate; border-spacing: 0; }
 tr, .columns { break-inside: avoid; }
-th, td {
+td {
   padding: ${CELL_PADDING_Y_PX}px ${CELL_PADDING_X_PX}px;
   border-bottom: ${ROW_BORDER_PX}px solid ${BORDER_COLOR};
 }
-th { border-bottom-color: ${TEXT_COLOR}; vertical-align: bottom; }
+thead td { border-bottom-color: ${TEXT_COLOR}; vertical-align: bottom; }
 .columns { display: flex; }
 .columns > * { flex: none; }
 .figure { white-space: nowrap; }

@@ -5,9 +5,10 @@ import {
   createFigure,
   createSpacer,
   createText,
+  joinBlocks,
   resolveWidths,
 } from './boxes';
-import { type Html, markup } from './html';
+import { type Html, joinHtml, renderElement, trustMarkup } from './html';
 import {
   CELL_PADDING_X_PX,
   CELL_PADDING_Y_PX,
@@ -38,26 +39,27 @@ export function layOutTable<TRow>(input: {
 }): Table {
   const columns = resolveWidths(input.columns, PAGE_WIDTH_PX);
 
-  function layOutRow(tag: 'th' | 'td', getBox: (column: TableColumn<TRow>) => Box): Block {
+  function layOutRow(getBox: (column: TableColumn<TRow>) => Box): Block {
     let contentHeightPx = 0;
     const cells = columns.map((column) => {
       const { html, heightPx } = getBox(column)(column.widthPx - 2 * CELL_PADDING_X_PX);
       contentHeightPx = Math.max(contentHeightPx, heightPx);
-      return markup`<${tag} class="${column.align ?? 'left'}">${html}</${tag}>`;
+      return renderElement('td', column.align ? `class="${column.align}"` : '', html);
     });
     return {
-      html: markup`<tr>${cells}</tr>`,
+      html: renderElement('tr', '', joinHtml(cells)),
       heightPx: contentHeightPx + 2 * CELL_PADDING_Y_PX + ROW_BORDER_PX,
     };
   }
 
   const heading = (input.heading ?? createSpacer(0))(PAGE_WIDTH_PX);
-  const titles = layOutRow('th', (column) => createFigure(column.title, 'label'));
-  const widths = columns.map((column) => markup`<col style="width:${column.widthPx}px">`);
+  const titles = layOutRow((column) => createFigure(column.title, 'label'));
+  const widths = columns.map((column) => trustMarkup(`<col style="width:${column.widthPx}px">`));
+  const head = joinHtml([...widths, renderElement('thead', '', titles.html)]);
   return {
     headHeightPx: heading.heightPx + titles.heightPx,
     rows: input.rows.map((row, rowIndex) =>
-      layOutRow('td', (column) => {
+      layOutRow((column) => {
         const cell = column.getCell(row, rowIndex);
         if (typeof cell === 'function') return cell;
         return typeof cell === 'number'
@@ -66,7 +68,7 @@ export function layOutTable<TRow>(input: {
       }),
     ),
     renderRows: (rows) =>
-      markup`${heading.html}<table><colgroup>${widths}</colgroup><thead>${titles.html}</thead><tbody>${rows.map((row) => row.html)}</tbody></table>`,
+      joinHtml([heading.html, renderElement('table', '', joinHtml([head, joinBlocks(rows)]))]),
   };
 }
 

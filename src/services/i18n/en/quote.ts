@@ -27,7 +27,7 @@ export const quote: typeof vietnamese = {
     recalculate: 'Use prices',
   },
   profit: {
-    privateNote: 'Only your workshop sees this',
+    privateNote: 'Workshop only',
     margin: 'Margin {{percent}}%',
     changeMargin: 'Change the margin on cost, now {{percent}}%',
     cost: 'Cost',
@@ -45,7 +45,8 @@ export const quote: typeof vietnamese = {
     },
   },
   margin: {
-    title: 'Margin on cost',
+    title: 'Change the margin',
+    label: 'Margin on cost',
     hint: 'Price = cost + this margin. It leaves doors with a price of their own unchanged.',
   },
   line: {
@@ -75,7 +76,7 @@ export const quote: typeof vietnamese = {
     title: 'Discount',
     adjustment: 'Adjustment',
     percentTitle: 'Discount {{percent}}%',
-    agreedTitle: 'Discount to the agreed total',
+    agreedTitle: 'Discount (agreed total)',
     add: 'Discount or agreed total',
     mode: 'Kind of discount',
     modes: { amount: 'Amount', percent: 'Percent', agreedTotal: 'Agreed total' },

@@ -4,22 +4,22 @@ export const exporting = {
   kinds: {
     full: {
       reader: 'Cho chủ xưởng',
-      contents: 'Bản vẽ từng cửa, bảng cắt và báo giá',
+      contents: 'Bản vẽ, bảng cắt và báo giá',
       omits: 'Không có giá vốn và lãi',
     },
     quote: {
       reader: 'Cho khách hàng',
-      contents: 'Hình cửa, kích thước, giá bán và điều khoản',
+      contents: 'Hình cửa, giá bán và điều khoản',
       omits: 'Không có giá vốn, lãi, kích thước cắt',
     },
     production: {
       reader: 'Cho thợ cắt',
-      contents: 'Bản vẽ từng cửa, bảng cắt và bảng kê kính',
+      contents: 'Bản vẽ, bảng cắt và bảng kê kính',
       omits: 'Không có giá tiền',
     },
     orders: {
       reader: 'Cho nhà cung cấp',
-      contents: 'Số cây, kính và phụ kiện, mỗi loại một đơn',
+      contents: 'Đơn riêng cho nhôm, kính, phụ kiện',
       omits: 'Không có giá tiền, thông tin khách',
     },
   },

@@ -13,7 +13,7 @@ export const quote = {
   overLimit: 'Số tiền vượt giới hạn {{limit}}. Hãy kiểm tra đơn giá và số lượng.',
   empty: {
     title: 'Chưa có cửa nào',
-    message: 'Thêm cửa vào công trình để có báo giá và hồ sơ.',
+    message: 'Thêm cửa để có báo giá và hồ sơ.',
     action: 'Thêm cửa',
   },
   missing: {
@@ -26,7 +26,7 @@ export const quote = {
   },
   profit: {
     privateNote: 'Chỉ xưởng thấy',
-    margin: 'Lãi {{percent}}%',
+    margin: 'Mức lãi {{percent}}%',
     changeMargin: 'Đổi lãi trên giá vốn, hiện là {{percent}}%',
     cost: 'Giá vốn',
     profit: 'Lãi {{percent}}% trên giá vốn',
@@ -43,7 +43,8 @@ export const quote = {
     },
   },
   margin: {
-    title: 'Lãi trên giá vốn',
+    title: 'Đổi mức lãi',
+    label: 'Lãi trên giá vốn',
     hint: 'Giá bán = giá vốn + phần lãi này. Không áp dụng cho cửa đã đặt giá riêng.',
   },
   line: {
@@ -73,7 +74,7 @@ export const quote = {
     title: 'Chiết khấu',
     adjustment: 'Điều chỉnh',
     percentTitle: 'Chiết khấu {{percent}}%',
-    agreedTitle: 'Chiết khấu theo tổng đã chốt',
+    agreedTitle: 'Chiết khấu (chốt tổng)',
     add: 'Chiết khấu hoặc chốt giá',
     mode: 'Cách giảm giá',
     modes: { amount: 'Số tiền', percent: 'Phần trăm', agreedTotal: 'Chốt tổng' },
@@ -99,6 +100,6 @@ export const quote = {
   vat: 'VAT {{percent}}%',
   revisions: {
     title: 'Báo giá đã xuất',
-    note: 'Bản này không đổi khi bạn sửa giá hay sửa cửa.',
+    note: 'Bản này không đổi khi sửa giá hay cửa.',
   },
 };
