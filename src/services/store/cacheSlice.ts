@@ -16,7 +16,7 @@ import {
 export interface Cache extends Tables {
   /** The pull cursor: the cache holds every change up to it. Null before the first pull. */
   revision: number | null;
-  /** Most recently opened first. `contents` holds those that were loaded from storage. */
+  /** Most recently opened or pulled first. `contents` holds those that were loaded from storage. */
   cachedProjectIds: string[];
 }
 
@@ -34,6 +34,13 @@ function removeProjects(cache: Cache, projectIds: string[]): void {
   for (const projectId of projectIds) delete cache.contents[projectId];
 }
 
+/** A reply holds doors without their project's row, and the device may not get to pull that. */
+function summarizeProject(cache: Cache, projectId: string): void {
+  const project = cache.index.projects[projectId];
+  const contents = cache.contents[projectId];
+  if (project && contents) Object.assign(project, summarizeDoors(current(contents.doors)));
+}
+
 function applyChanges(cache: Cache, changes: Change[]): void {
   for (const change of changes) {
     const table = findTable(cache, change);
@@ -42,6 +49,10 @@ function applyChanges(cache: Cache, changes: Change[]): void {
       // The stored contents were not loaded, and would stay without this change.
       removeProjects(cache, [change.projectId]);
     }
+  }
+  const doorChanges = changes.filter(({ kind }) => kind === 'doors');
+  for (const projectId of new Set(doorChanges.map((change) => change.projectId))) {
+    summarizeProject(cache, projectId ?? '');
   }
 }
 
@@ -53,12 +64,11 @@ export const cacheSlice = createSlice({
       applyChanges(cache, action.payload.changes);
       cache.revision = action.payload.revision;
     },
-    projectCached(cache, action: PayloadAction<ProjectContentsPayload & { isOpen: boolean }>) {
-      const { projectId, contents, isOpen } = action.payload;
+    projectCached(cache, action: PayloadAction<ProjectContentsPayload>) {
+      const { projectId, contents } = action.payload;
       if (cache.cachedProjectIds.includes(projectId)) return;
       cache.contents[projectId] = contents;
-      if (isOpen) cache.cachedProjectIds.unshift(projectId);
-      else cache.cachedProjectIds.push(projectId);
+      cache.cachedProjectIds.unshift(projectId);
     },
     projectLoaded(cache, action: PayloadAction<ProjectContentsPayload>) {
       const { projectId, contents } = action.payload;
@@ -82,15 +92,9 @@ export const cacheSlice = createSlice({
       if (revision <= (cache.revision ?? 0)) return;
       applyChanges(cache, changes);
 
-      // The server's list row arrives with the next pull, which the device may not get to make.
       const { operation } = mutation;
       const project = cache.index.projects[operation.projectId ?? ''];
-      if (!project) return;
-      project.status = getStatusAfter(operation, project);
-      const contents = cache.contents[project.id];
-      if (contents && operation.kind === 'doors') {
-        Object.assign(project, summarizeDoors(current(contents.doors)));
-      }
+      if (project) project.status = getStatusAfter(operation, project);
     });
   },
 });

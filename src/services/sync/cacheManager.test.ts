@@ -79,6 +79,25 @@ it('evicts the least recently opened project', async () => {
   expect(getCachedIds()).not.toContain('project-2');
 });
 
+it("keeps a colleague's new project although the cache is full", async () => {
+  await start(30);
+  await visitProjects(1, 30);
+  workshop.save('projects', [buildProject({ id: 'new-project' })]);
+  await device.sync();
+  await device.workspace.flush();
+  expect(getCachedIds()).toContain('new-project');
+});
+
+it('sends the queue although the server refuses the open project', async () => {
+  await start(15);
+  device.interceptRequest = async (request, send) =>
+    request.url.includes('projectId') ? new Response(null, { status: 500 }) : send(request);
+  await device.openProject('project-2');
+  await device.editDoor('project-1', 'door-1', { qty: 2 });
+  await device.sync();
+  expect(workshop.find('doors', 'door-1').qty).toBe(2);
+});
+
 it('never evicts a project with pending work', async () => {
   await start(35);
   device.interceptRequest = async (request, send) =>

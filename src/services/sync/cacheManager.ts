@@ -134,7 +134,7 @@ export function createCacheManager(context: WorkspaceContext): CacheManager {
         if (operation.type !== 'save' || operation.kind !== 'projects') continue;
         for (const { id, baseRevision } of operation.records) {
           if (baseRevision !== null || id in index.projects) continue;
-          dispatch(projectCached({ projectId: id, contents: createContentTables(), isOpen: true }));
+          dispatch(projectCached({ projectId: id, contents: createContentTables() }));
         }
       }
     },

@@ -4,9 +4,8 @@ import type { DeletionOperation, Mutation } from '../store/mutations';
 import { waitForState } from '../store/store';
 import type { CacheManager } from './cacheManager';
 import type { WorkspaceContext } from './context';
-import type { EnqueueMutations } from './mutationQueue';
+import { discardMutations, type EnqueueMutations } from './mutationQueue';
 import { getReferencedIds } from './references';
-import { discardMutations } from './remedies';
 
 /** How long a catalog delete waits to hear whether an uncached project uses the record. */
 export const DELETE_REPLY_TIMEOUT_MS = 2000;

@@ -1,5 +1,5 @@
 import type { Mutation, Operation } from '../store/mutations';
-import { mutationsQueued } from '../store/queueSlice';
+import { mutationsDiscarded, mutationsQueued } from '../store/queueSlice';
 import type { CacheManager } from './cacheManager';
 import type { WorkspaceContext } from './context';
 import { splitOperation } from './operations';
@@ -18,6 +18,13 @@ export type EnqueueMutations = (
 
 export function toDrafts(operations: Operation[]): MutationDraft[] {
   return operations.map((operation) => ({ operation }));
+}
+
+export function discardMutations(context: WorkspaceContext, mutationIds: string[]): Promise<void> {
+  return context.storage.withQueue(async (queueStorage) => {
+    await queueStorage.removeMutations(mutationIds);
+    context.dispatch(mutationsDiscarded(mutationIds));
+  });
 }
 
 export function createMutationQueue(

@@ -4,8 +4,8 @@ import { getProjectId, type RecordKind } from '../api/kinds';
 import { MAX_REQUEST_BYTES } from '../limits';
 import type { Operation, SavedRecord, SaveOperation } from '../store/mutations';
 
-/** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a batch stays under 1 MB. */
-export const MAX_BATCH_LENGTH = 320_000;
+/** Far under 1 MB, so that a batch uploads within the request timeout on a weak signal. */
+export const MAX_BATCH_LENGTH = 100_000;
 
 /** Each byte beyond ASCII becomes one `%XX` escape. */
 function countUtf8Bytes(text: string): number {

@@ -71,14 +71,11 @@ export async function pullChanges(context: WorkspaceContext, cache: CacheManager
 }
 
 /** Caches the whole contents of a project. */
-export async function pullProject(
-  context: WorkspaceContext,
-  { projectId, isOpen }: { projectId: string; isOpen: boolean },
-): Promise<void> {
+export async function pullProject(context: WorkspaceContext, projectId: string): Promise<void> {
   const { changes } = await fetchChanges(context, { projectId });
   const contents = createContentTables();
   for (const change of changes) {
     if (isContentKind(change.kind)) applyChange(contents[change.kind], change);
   }
-  context.dispatch(projectCached({ projectId, contents, isOpen }));
+  context.dispatch(projectCached({ projectId, contents }));
 }

@@ -3,11 +3,11 @@ import { toFailure } from '../api/errors';
 import { getProjectId, isContentKind, type DeletableKind } from '../api/kinds';
 import type { Conflict, DeletionOperation, RejectedMutation } from '../store/mutations';
 import { createTaskQueue } from '../store/persistence/taskQueue';
-import { conflictResolved, mutationsDiscarded } from '../store/queueSlice';
+import { conflictResolved } from '../store/queueSlice';
 import type { CacheManager } from './cacheManager';
 import type { WorkspaceContext } from './context';
 import type { RecordEdit, SaveActions } from './edits';
-import { toDrafts, type EnqueueMutations } from './mutationQueue';
+import { discardMutations, toDrafts, type EnqueueMutations } from './mutationQueue';
 import { rejectMutation } from './rejections';
 import type { SyncLoop } from './syncLoop';
 
@@ -26,13 +26,6 @@ interface RemedyDependencies extends Pick<SaveActions, 'saveRecords'> {
   cache: CacheManager;
   loop: SyncLoop;
   enqueueMutations: EnqueueMutations;
-}
-
-export function discardMutations(context: WorkspaceContext, mutationIds: string[]): Promise<void> {
-  return context.storage.withQueue(async (queueStorage) => {
-    await queueStorage.removeMutations(mutationIds);
-    context.dispatch(mutationsDiscarded(mutationIds));
-  });
 }
 
 /** Returns the restores that a mutation rejected as `deleted` needs, parents first. */

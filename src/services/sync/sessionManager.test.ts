@@ -52,6 +52,15 @@ describe('when the refresh is refused', () => {
     expect(services.secureStorage.values.size).toBe(0);
   });
 
+  it("removes the workshop's cache", () => {
+    expect(getStoredText()).not.toContain('Test project');
+  });
+
+  it('clears the queue too if the user was deleting the account and signs out', async () => {
+    await device.runtime.session.signOut();
+    expect([...services.storage.values.keys()]).toEqual(['session/deviceId']);
+  });
+
   it('sends the queue after the same user signs in again', async () => {
     await signIn(MEMBER_LOGIN);
     expect(getServerQuantity()).toBe(2);

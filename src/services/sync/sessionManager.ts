@@ -8,7 +8,7 @@ import { createTaskQueue } from '../store/persistence/taskQueue';
 import {
   createWorkspaceStorage,
   removeUserData,
-  removeWorkshopData,
+  removeCache,
   type WorkspaceKey,
 } from '../store/persistence/workspaceStorage';
 import type { Selectors } from '../store/selectors';
@@ -36,6 +36,8 @@ export function createSessionManager(
   const sessionStorage = createSessionStorage(services);
   const runTransition = createTaskQueue();
   let tokens: Tokens | null = null;
+  /** Deleting the account can expire the session just before `signOut` clears the device. */
+  let expiredTokens: Tokens | null = null;
   let workspace: Workspace | null = null;
 
   const api = createApi(services, {
@@ -74,6 +76,15 @@ export function createSessionManager(
     workspace = null;
   }
 
+  /** Removes the workshop's data, and keeps the user's own queue and drafts for their return. */
+  async function revokeWorkspace(): Promise<void> {
+    if (!workspace) return;
+    const { key } = workspace;
+    await closeWorkspace();
+    await removeCache(services, key);
+    await services.files.deleteAllFiles();
+  }
+
   async function showAccount(account: Account): Promise<void> {
     const workshopId = account.membership?.workshopId;
     const previousKey = workspace?.key;
@@ -83,11 +94,7 @@ export function createSessionManager(
       return;
     }
 
-    await closeWorkspace();
-    if (isSameAccount) {
-      await removeWorkshopData(services, previousKey);
-      await services.files.deleteAllFiles();
-    }
+    await revokeWorkspace();
     if (workshopId === undefined) {
       store.dispatch(workspaceClosed({ account, endReason: isSameAccount ? 'removed' : null }));
       return;
@@ -109,15 +116,18 @@ export function createSessionManager(
     await adoptAccount(await readData(api.GET('/account')));
   }
 
-  /** Keeps the user's queue and cache for their next sign-in. */
   function expireSession(): Promise<void> {
     const refusedTokens = tokens;
     return runTransition(async () => {
       if (tokens !== refusedTokens) return;
       tokens = null;
-      await closeWorkspace();
-      await sessionStorage.clearSession();
-      store.dispatch(workspaceClosed({ account: null, endReason: 'expired' }));
+      expiredTokens = refusedTokens;
+      try {
+        await revokeWorkspace();
+        await sessionStorage.clearSession();
+      } finally {
+        store.dispatch(workspaceClosed({ account: null, endReason: 'expired' }));
+      }
     });
   }
 
@@ -134,17 +144,18 @@ export function createSessionManager(
     adoptSession: ({ token, refreshToken, account }) =>
       runTransition(async () => {
         const newTokens = { accountId: account.id, token, refreshToken };
-        if (tokens?.accountId !== account.id) await closeWorkspace();
+        if (tokens?.accountId !== account.id) await revokeWorkspace();
         await sessionStorage.writeTokens(newTokens);
         await sessionStorage.writeAccount(account);
         tokens = newTokens;
+        expiredTokens = null;
         await showAccount(account);
       }),
     adoptAccount,
     refreshAccount,
     signOut: () =>
       runTransition(async () => {
-        const oldTokens = tokens;
+        const oldTokens = tokens ?? expiredTokens;
         if (!oldTokens) return;
         tokens = null;
         await closeWorkspace();

@@ -99,6 +99,19 @@ it('does not bring back a deleted door from a replayed reply', async () => {
   expect(device.getDoors('project-1')).toEqual([]);
 });
 
+it("counts a colleague's door in a row that arrived before the door did", async () => {
+  device.isOffline = true;
+  await device.editProject('project-1', { note: 'Site' });
+  await device.editDoor('project-1', 'door-1', { note: 'Kitchen' });
+  workshop.save('doors', [buildDoor({ id: 'door-2', qty: 4 })]);
+  // The server does not stamp a row whose summary stays the same.
+  workshop.summarizeProjects = () => undefined;
+
+  await device.reconnect();
+
+  expect(device.getProject('project-1').doorCount).toBe(5);
+});
+
 it('reports a slow sync after 1 s', async () => {
   fakeApi.switches.delayMs = 5000;
   await editQuantity(2);

@@ -60,16 +60,25 @@ export function startSyncLoop(
     void requestSync();
   }
 
-  async function pullProjects(projectIds: string[], isOpen: boolean): Promise<void> {
-    for (const projectId of projectIds) {
-      if (isClosed() || (!isOpen && isRequested)) return;
-      await pullProject(context, { projectId, isOpen });
+  async function pullOpenProjects(): Promise<void> {
+    for (const projectId of cache.getRequiredProjectIds()) {
+      if (!isClosed()) await pullProject(context, projectId);
+    }
+  }
+
+  async function prefetchProjects(): Promise<void> {
+    for (const projectId of cache.getPrefetchProjectIds()) {
+      if (isClosed() || isRequested || isBehindServer()) return;
+      await pullProject(context, projectId);
     }
   }
 
   async function pushMutations(): Promise<void> {
     while (!isClosed()) {
-      await pullProjects(cache.getRequiredProjectIds(), true);
+      // A user who waits for a project goes first, but its refusal must not hold back the queue.
+      await pullOpenProjects().catch((error: unknown) => {
+        if (toFailure(error).status === 0) throw error;
+      });
       const [mutation] = getState().queue.pendingMutations;
       if (!mutation || isClosed()) return;
       await pushMutation(mutation);
@@ -99,8 +108,8 @@ export function startSyncLoop(
       throw error;
     }
     await pullAndListen();
-    await pullProjects(cache.getRequiredProjectIds(), true);
-    await pullProjects(cache.getPrefetchProjectIds(), false);
+    await pullOpenProjects();
+    await prefetchProjects();
   }
 
   async function runSync(): Promise<void> {

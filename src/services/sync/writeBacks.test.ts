@@ -32,6 +32,14 @@ it('queues a price once however often it is written', async () => {
   expect(device.queue.pendingMutations).toHaveLength(1);
 });
 
+it('keeps only the newest of the prices queued for a door', async () => {
+  for (const price of [130, 140, 150]) await savePrice({ ...PRICE, price });
+  await device.restart();
+  expect(device.queue.pendingMutations).toMatchObject([
+    { operation: { records: [{ price: 150 }] } },
+  ]);
+});
+
 it('skips a price of an older result', async () => {
   await savePrice({ ...PRICE, computedAt: '2025-01-01T00:00:00.000Z' });
   expect(device.queue.pendingMutations).toEqual([]);

@@ -1,7 +1,8 @@
 import type { DoorInput, DoorPrice } from '../api/records';
+import { getRecordIds, type Mutation } from '../store/mutations';
 import { isPriceApplicable } from '../store/overlay';
 import type { WorkspaceContext } from './context';
-import type { EnqueueMutations } from './mutationQueue';
+import { discardMutations, type EnqueueMutations } from './mutationQueue';
 
 /**
  * A price comes back wrong when the server refuses it, or when a device on another release derives
@@ -17,9 +18,10 @@ export interface WriteBackActions {
 }
 
 export function createWriteBackActions(
-  { selectors, getState }: WorkspaceContext,
+  context: WorkspaceContext,
   enqueueMutations: EnqueueMutations,
 ): WriteBackActions {
+  const { selectors, getState } = context;
   const lastWrites = new Map<string, { signature: string; writeCount: number }>();
 
   function isDifferent(projectId: string, price: DoorPrice): boolean {
@@ -40,6 +42,18 @@ export function createWriteBackActions(
     return writeCount;
   }
 
+  /** Each door added offline changes every share of the bars, which would swell the queue. */
+  function findSupersededIds(newMutations: Mutation[]): string[] {
+    const doorIds = new Set(newMutations.flatMap(({ operation }) => getRecordIds(operation)));
+    const firstSequence = newMutations[0]?.sequence ?? 0;
+    return getState()
+      .queue.pendingMutations.filter(
+        ({ operation, sequence }) => operation.type === 'savePrices' && sequence < firstSequence,
+      )
+      .filter(({ operation }) => getRecordIds(operation).every((id) => doorIds.has(id)))
+      .map(({ id }) => id);
+  }
+
   return {
     async saveDoorResults(projectId, records) {
       await enqueueMutations(() => [
@@ -47,13 +61,14 @@ export function createWriteBackActions(
       ]);
     },
     async saveDoorPrices(projectId, prices) {
-      await enqueueMutations(() => {
+      const mutations = await enqueueMutations(() => {
         const records = prices
           .filter((price) => isDifferent(projectId, price))
           .filter((price) => countWrite(price) <= MAX_PRICE_WRITE_COUNT)
           .map(({ id, computedAt, cost, price }) => ({ id, computedAt, cost, price }));
         return [{ operation: { type: 'savePrices', kind: 'doors', projectId, records } }];
       });
+      await discardMutations(context, findSupersededIds(mutations));
     },
   };
 }

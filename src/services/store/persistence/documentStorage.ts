@@ -9,7 +9,6 @@ export const FORMAT_VERSION = 1;
 export const MAX_VALUE_LENGTH = 330_000;
 
 const PART_SEPARATOR = '#';
-const PART_PATTERN = new RegExp(`[^]{1,${MAX_VALUE_LENGTH}}`, 'g');
 
 const envelopeSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
@@ -34,7 +33,9 @@ function splitJson(json: string): string[] {
     /[\ud800-\udfff]/g,
     (codeUnit) => `\\u${codeUnit.charCodeAt(0).toString(16)}`,
   );
-  return escapedJson.match(PART_PATTERN) ?? [];
+  return Array.from({ length: Math.ceil(escapedJson.length / MAX_VALUE_LENGTH) }, (_, index) =>
+    escapedJson.slice(index * MAX_VALUE_LENGTH, (index + 1) * MAX_VALUE_LENGTH),
+  );
 }
 
 export function createDocumentStorage(storage: KeyValueStorage, prefix: string): DocumentStorage {

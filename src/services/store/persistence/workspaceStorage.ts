@@ -42,10 +42,8 @@ export function removeUserData(services: Services, accountId: string): Promise<v
   return removeByPrefix(services, getUserPrefix(accountId));
 }
 
-/** Keeps the queue, which is sent if the user joins the workshop again. */
-export async function removeWorkshopData(services: Services, key: WorkspaceKey): Promise<void> {
-  await removeByPrefix(services, `${getWorkspacePrefix(key)}cache/`);
-  await removeByPrefix(services, `${getWorkspacePrefix(key)}values/`);
+export function removeCache(services: Services, key: WorkspaceKey): Promise<void> {
+  return removeByPrefix(services, `${getWorkspacePrefix(key)}cache/`);
 }
 
 export function createWorkspaceStorage(services: Services, key: WorkspaceKey): WorkspaceStorage {
