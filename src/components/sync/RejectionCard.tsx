@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useSetRecordActive } from '../../hooks/useSetRecordActive';
 import { useSyncIssues, type Operation, type RejectedMutation } from '../../hooks/useSyncIssues';
+import { isCatalogKind } from '../../services/api/kinds';
 import { Banner, Button, Card, Column, Row, Text, useConfirm } from '../ui';
 import { describeOperation } from './describeEdits';
 import { describeRecord, type DescriptionContext, type Fact } from './describeRecord';
@@ -16,6 +19,29 @@ function listInput(operation: Operation, context: DescriptionContext): Fact[] {
   const { kind } = operation;
   if (kind === 'cutPlans' || kind === 'cutMarks' || kind === 'quoteRevisions') return [];
   return operation.records.flatMap((record) => [...describeRecord(kind, record, context)]);
+}
+
+/** The remedy for a delete that the server refused because a door uses the record. */
+function DeactivateButton({ rejection }: { rejection: RejectedMutation }): ReactElement | null {
+  const { t } = useTranslation();
+  const setRecordActive = useSetRecordActive();
+  const { discardMutation } = useSyncIssues();
+  const { operation } = rejection.mutation;
+  if (operation.type !== 'delete' || !isCatalogKind(operation.kind)) return null;
+  const { kind, recordId } = operation;
+
+  async function deactivateRecord(): Promise<void> {
+    await setRecordActive(kind, recordId, false);
+    await discardMutation(rejection.mutationId);
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      label={t('catalog.actions.deactivate')}
+      onPress={deactivateRecord}
+    />
+  );
 }
 
 export function RejectionCard({ rejection }: { rejection: RejectedMutation }): ReactElement {
@@ -59,6 +85,7 @@ export function RejectionCard({ rejection }: { rejection: RejectedMutation }): R
         ))}
       </Column>
       <Column gap="xs">
+        {failure.code === 'in_use' && <DeactivateButton rejection={rejection} />}
         {!isDeleted && <FixButton operation={operation} />}
         <Button
           variant={isDeleted ? 'secondary' : 'text'}

@@ -1,0 +1,13 @@
+import type { Page } from '@playwright/test';
+
+export function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function clickDialogButton(page: Page, name: string | RegExp) {
+  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+}
+
+export function fillField(page: Page, name: string, text: string) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}

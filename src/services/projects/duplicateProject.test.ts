@@ -1,0 +1,28 @@
+import { buildDoor, buildProject } from '../../../dev/testing/factories';
+import { duplicateProject } from './duplicateProject';
+
+function duplicate(projectOverrides = {}) {
+  let idCount = 0;
+  return duplicateProject({
+    project: buildProject(projectOverrides),
+    doors: [buildDoor({ label: 'D7', widthMm: 1234 })],
+    name: 'Copy',
+    createId: () => `id-${++idCount}`,
+  });
+}
+
+it('copies the doors into the new project under new ids', () => {
+  expect(duplicate().doors).toMatchObject([
+    { id: 'id-2', projectId: 'id-1', label: 'D7', widthMm: 1234 },
+  ]);
+});
+
+it('starts the copy as a draft', () => {
+  expect(duplicate({ status: 'inProduction' }).project.status).toBe('draft');
+});
+
+it('leaves the agreed total with the original', () => {
+  expect(
+    duplicate({ discount: { mode: 'agreedTotal', value: 20_000_000 } }).project.discount,
+  ).toBeNull();
+});
