@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useCatalog } from '../../hooks/useCatalog';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -21,6 +22,7 @@ import {
   Button,
   FormNumberField,
   FormTextField,
+  Row,
   Screen,
   Section,
   useToast,
@@ -85,17 +87,19 @@ export function ImportForm({ preview }: { preview: ImportPreview }): ReactElemen
         </Section>
       )}
       {needsCalibration && <Banner tone="warning" message={t('library.templates.message')} />}
-      {file.system.source !== '' && <Note text={file.system.source} />}
-      <FormTextField form={form} name="name" label={t('library.form.name')} />
-      {stockLengthMm !== null && (
-        <FormNumberField
-          form={form}
-          name="stockLengthMm"
-          kind="length"
-          label={t('library.form.stockLength')}
-          suffix="mm"
-        />
-      )}
+      <Row align="flex-start">
+        <FormTextField form={form} name="name" label={t('library.form.name')} style={styles.name} />
+        {stockLengthMm !== null && (
+          <FormNumberField
+            form={form}
+            name="stockLengthMm"
+            kind="length"
+            label={t('library.form.stockLength')}
+            suffix="mm"
+            style={styles.stockLength}
+          />
+        )}
+      </Row>
       {prices.length > 0 && <Note text={t('library.prices.hint')} />}
       <PriceFields form={form} prices={prices} systems={{ [file.system.id]: file.system }} />
       {pricedIds.length > 0 && (
@@ -104,6 +108,9 @@ export function ImportForm({ preview }: { preview: ImportPreview }): ReactElemen
           message={t('library.form.pricesKept', { count: pricedIds.length })}
         />
       )}
+      {file.system.source !== '' && <Note text={file.system.source} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ name: { flex: 3 }, stockLength: { flex: 2 } });

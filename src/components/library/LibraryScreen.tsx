@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLibrarySystems } from '../../hooks/useLibrary';
+import { QueryState } from '../sync/QueryState';
 import { ListRow, RowGroup, Screen, Section } from '../ui';
-import { LibraryQueryState } from './LibraryQueryState';
 import { LibrarySystemCard } from './LibrarySystemCard';
 import { Note } from './Note';
 
@@ -21,7 +21,7 @@ export function LibraryScreen(): ReactElement {
   if (!systems) {
     return (
       <Screen title={t('library.title')}>
-        <LibraryQueryState query={query} />
+        <QueryState query={query} />
       </Screen>
     );
   }

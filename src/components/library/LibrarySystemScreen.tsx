@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLibraryPreview } from '../../hooks/useLibrary';
+import { QueryState } from '../sync/QueryState';
 import { Screen } from '../ui';
 import { ImportForm } from './ImportForm';
-import { LibraryQueryState } from './LibraryQueryState';
 
 export function LibrarySystemScreen(): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function LibrarySystemScreen(): ReactElement {
   if (query.data) return <ImportForm preview={query.data} />;
   return (
     <Screen title={t('library.title')} backHref="/library">
-      <LibraryQueryState query={query} />
+      <QueryState query={query} />
     </Screen>
   );
 }

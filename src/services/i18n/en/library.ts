@@ -17,7 +17,6 @@ export const library: typeof vietnamese = {
   modelCount_other: '{{count}} models',
   readyModelCount: '{{readyCount}} of {{modelCount}} models ready',
   added: 'Added',
-  needsConnection: 'The library needs a connection',
   form: {
     models: 'Models',
     name: 'System name',

@@ -15,7 +15,6 @@ export const library = {
   modelCount_other: '{{count}} mẫu cửa',
   readyModelCount: '{{readyCount}}/{{modelCount}} mẫu dùng được ngay',
   added: 'Đã thêm',
-  needsConnection: 'Cần có mạng để mở thư viện',
   form: {
     models: 'Mẫu cửa',
     name: 'Tên hệ',
