@@ -46,7 +46,7 @@ class SystemCollection(DeletableCollection[ProfileSystem]):
         profiles = list(Profile.objects.filter(system=record, deleted_at=None))
         models = list(DoorModel.objects.filter(system=record, deleted_at=None))
         reject_if_in_use(write, [record, *profiles, *models])
-        for records in ([record], profiles, models):
+        for records in (models, profiles, [record]):
             mark_deleted(write, records)
 
     def restore_deleted_record(self, write: WorkshopWrite, record: ProfileSystem) -> None:

@@ -13,6 +13,7 @@ from projects.summaries import update_summary
 from sync.collections import DeletableCollection, Scope, get_record
 from sync.edits import EditResult
 from sync.references import resolve_references
+from sync.tombstones import mark_deleted
 from sync.writes import WorkshopWrite
 
 
@@ -55,7 +56,8 @@ class DoorCollection(DeletableCollection[Door]):
         return result
 
     def delete_live_record(self, write: WorkshopWrite, record: Door) -> None:
-        super().delete_live_record(write, record)
+        # Under a deleted project the door must expire with it, before the catalog that it freed.
+        mark_deleted(write, [record], deleted_at=record.project.deleted_at)
         update_summary(write, record.project)
 
     def restore_deleted_record(self, write: WorkshopWrite, record: Door) -> None:

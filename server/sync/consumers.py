@@ -58,7 +58,7 @@ class SyncConsumer(AsyncWebsocketConsumer):
         try:
             token = AccessTokenSerializer.parse(json.loads(text_data or ""))["token"]
             session = await database_sync_to_async(get_session)(AccessToken, token)
-        except (ValueError, ValidationError, UnauthorizedError):
+        except (ValueError, RecursionError, ValidationError, UnauthorizedError):
             await self.close(CLOSE_TOKEN_REFUSED)
             return
         self.session_id = session.id

@@ -1,6 +1,7 @@
 """Soft deletion. Each function takes records of one model."""
 
 from collections.abc import Collection, Sequence
+from datetime import datetime
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -16,9 +17,11 @@ def select_tombstones(
     return Tombstone.objects.filter(workshop=write.workshop, kind=model.kind, record_id__in=ids)
 
 
-def mark_deleted(write: WorkshopWrite, records: Sequence[SyncedRecord]) -> None:
+def mark_deleted(
+    write: WorkshopWrite, records: Sequence[SyncedRecord], deleted_at: datetime | None = None
+) -> None:
     for record in records:
-        record.deleted_at = timezone.now()
+        record.deleted_at = deleted_at or timezone.now()
     write.save_records(records)
     Tombstone.objects.bulk_create(
         Tombstone(

@@ -9,8 +9,12 @@ from tests.device import get_error
 from tests.scenario import read_all_rows
 
 
+def advance_clock(days):
+    return mock.patch("django.utils.timezone.now", return_value=timezone.now() + timedelta(days))
+
+
 def purge_after(days):
-    with mock.patch("django.utils.timezone.now", return_value=timezone.now() + timedelta(days)):
+    with advance_clock(days):
         purge_deleted_records()
 
 
@@ -125,3 +129,15 @@ def test_edit_of_a_purged_record_does_not_recreate_it(client, stored, door_path)
     purge_after(days=31)
 
     assert get_error(client.edit(stored.doors_path, stored.door)) == (409, "deleted")
+
+
+def test_door_deleted_under_a_deleted_project_does_not_block_the_purge(client, stored, door_path):
+    client.send("delete", stored.project_path)
+    client.send("delete", f"/models/{stored.model['id']}")
+    with advance_clock(days=5):
+        client.send("delete", door_path)
+        client.send("post", f"{stored.project_path}/restore")
+
+    purge_after(days=31)
+
+    assert read_all_rows()["DoorModel"] == []

@@ -1,3 +1,4 @@
+import time
 from typing import Any
 
 from django.core.management.base import BaseCommand
@@ -5,9 +6,6 @@ from django.core.management.base import BaseCommand
 from sync.pull import select_sources
 from sync.writes import begin_write
 from workshops.models import Workshop
-
-# Larger than the count of writes that one workshop can have made since any backup.
-REVISION_GAP = 1_000_000_000
 
 
 class Command(BaseCommand):
@@ -17,10 +15,12 @@ class Command(BaseCommand):
     )
 
     def handle(self, *args: Any, **options: Any) -> None:
+        # The clock in milliseconds outruns any workshop's writes, also those after a past restore.
+        revision_floor = time.time_ns() // 1_000_000
         workshop_ids = list(Workshop.objects.values_list("id", flat=True))
         for workshop_id in workshop_ids:
             with begin_write(workshop_id) as write:
-                write.workshop.latest_revision += REVISION_GAP
+                write.workshop.latest_revision = max(write.revision, revision_floor)
                 for rows in select_sources(workshop_id).values():
                     rows.update(revision=write.claim_revision())
         self.stdout.write(f"Restamped the records of {len(workshop_ids)} workshops.")
