@@ -57,7 +57,9 @@ export class SimulatedUser {
     if (!door) return;
     const { edits } = this.device.workspace;
     if (this.random.isBelow(0.5)) {
-      await edits.saveDoorResults(door.projectId, [this.team.calculateDoor(this.device, door)]);
+      await edits.saveDoorResults(door.projectId, [
+        this.team.calculateDoor(this.device, { ...door, qty: 1 }),
+      ]);
     } else {
       await edits.saveDoorPrices(door.projectId, [
         { ...door, price: this.random.getInteger(1, 9e6) },

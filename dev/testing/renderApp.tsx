@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
@@ -8,6 +8,9 @@ import {
   type FakeWorkshopOptions,
   type FakeWorkshopSetup,
 } from './fakeWorkshop';
+
+// The first render loads every route, which takes longer than the default of 1 s.
+configure({ asyncUtilTimeout: 20_000 });
 
 interface RenderAppOptions extends FakeWorkshopOptions {
   location?: string;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildDoor } from '../../../dev/testing/factories';
 import { startFakeDevice } from '../../../dev/testing/fakeDevice';

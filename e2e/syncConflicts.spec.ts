@@ -1,113 +1,10 @@
-/** Two phones on the real server, without a browser. */
-import { test as baseTest, expect } from '@playwright/test';
+/** Two phones change the same data through the real server. No browser is used. */
 import { randomUUID } from 'node:crypto';
 
-import { buildProject } from '../dev/testing/factories';
-import { connectToServer } from '../dev/testing/nodeServer';
 import { buildCutPlan, buildQuoteRevision } from '../dev/testing/outputFactories';
-import { loseNextReply, type TestDevice } from '../dev/testing/TestDevice';
-import { TestTeam } from '../dev/testing/TestTeam';
-import type { DoorSpec } from '../src/services/api/records';
-import { priceDoors } from '../src/services/calculation/pricing';
-import { API_URL } from './support/addresses';
+import { expect, test } from './support/syncScenario';
 
 const HOUR_MS = 3_600_000;
-
-/** Devices A and B, both synced and showing the project. */
-class Scenario {
-  readonly projectId: string;
-
-  constructor(
-    readonly team: TestTeam,
-    readonly a: TestDevice,
-    readonly b: TestDevice,
-  ) {
-    this.projectId = team.projectId;
-  }
-
-  getDoors = (device: TestDevice) => device.getDoors(this.projectId) ?? [];
-
-  addDoor = (device: TestDevice, fields: Partial<DoorSpec> = {}) =>
-    device.save('doors', this.team.calculateDoor(device, fields), null);
-
-  async addSharedDoor() {
-    await this.addDoor(this.a);
-    await this.syncBoth();
-  }
-
-  /** Saves the first door's form, which was opened on `door`. */
-  editDoor = (device: TestDevice, fields: Partial<DoorSpec>, door = this.getDoors(device)[0]) =>
-    device.save('doors', this.team.calculateDoor(device, { ...door, ...fields }), door.revision);
-
-  /** Does what an open project screen does. */
-  async writePrices(device: TestDevice) {
-    const { marginPct } = device.getProject(this.projectId)!;
-    const priced = await priceDoors({ doors: this.getDoors(device), marginPct });
-    const prices = priced.lines.map(({ door, cost, price }) => ({ ...door, cost, price }));
-    await device.workspace.edits.saveDoorPrices(this.projectId, prices);
-    return priced;
-  }
-
-  async syncBoth() {
-    for (const device of [this.a, this.b, this.a]) await device.reconnect();
-  }
-
-  expectDoorsOnBoth(doors: object[]) {
-    expect(this.getDoors(this.a)).toMatchObject(doors as never);
-    expect(this.getDoors(this.b)).toEqual(this.getDoors(this.a));
-  }
-}
-
-const test = baseTest.extend<{ scenario: Scenario }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-  scenario: async ({}, use) => {
-    const team = new TestTeam(connectToServer(API_URL));
-    await use(new Scenario(team, await team.addOwner(), await team.addMember()));
-    await team.stop();
-  },
-});
-
-function refuseCurrentToken(device: TestDevice) {
-  let refusedHeader: string | null = null;
-  device.interceptRequest = (request, send) => {
-    refusedHeader ??= request.headers.get('Authorization');
-    if (request.headers.get('Authorization') === refusedHeader) {
-      request.headers.set('Authorization', 'Bearer expired');
-    }
-    return send(request);
-  };
-}
-
-test('stores 3 queued doors once after a lost reply and an expired token', async ({ scenario }) => {
-  const { a } = scenario;
-  a.isOffline = true;
-  for (const label of ['D1', 'D2', 'D3']) await scenario.addDoor(a, { label });
-  await a.sync();
-  loseNextReply(a);
-  await a.reconnect();
-  refuseCurrentToken(a);
-
-  await scenario.syncBoth();
-
-  scenario.expectDoorsOnBoth([{}, {}, {}]);
-  expect(a.queue).toMatchObject({ pendingMutations: [], rejectedMutations: [], conflicts: [] });
-});
-
-test("keeps B's later quantity when A replays a write", async ({ scenario }) => {
-  const { a, b } = scenario;
-  await scenario.addSharedDoor();
-  loseNextReply(a);
-  await scenario.editDoor(a, { qty: 2 });
-  await a.sync();
-  await b.sync();
-  await scenario.editDoor(b, { qty: 5 });
-  await b.sync();
-
-  await scenario.syncBoth();
-
-  scenario.expectDoorsOnBoth([{ qty: 5 }]);
-  expect(a.queue.conflicts).toEqual([]);
-});
 
 test('lets the later edit win although the earlier device is a day ahead', async ({ scenario }) => {
   const { a, b } = scenario;
@@ -252,25 +149,6 @@ test('makes one mark of a bar that two phones mark', async ({ scenario }) => {
   }
 });
 
-test('delivers every row of a revision that is larger than a page', async ({ scenario }) => {
-  const { a, b } = scenario;
-  let pageCount = 0;
-  b.interceptRequest = (request, send) => {
-    if (request.url.includes('cursor=')) pageCount += 1;
-    return send(request);
-  };
-  const records = Array.from({ length: 600 }, () => ({
-    ...buildProject({ id: randomUUID() }),
-    baseRevision: null,
-  }));
-  await a.runtime.api.PUT('/projects', { body: { records } });
-
-  await b.sync();
-
-  expect(b.runtime.selectors.selectProjects(b.state)).toHaveLength(601);
-  expect(pageCount).toBeGreaterThan(0);
-});
-
 test("keeps B's discount and status when A's offline quote arrives", async ({ scenario }) => {
   const { a, b, projectId } = scenario;
   const terms = { discount: { mode: 'percent', value: 5 }, status: 'inProduction' } as const;
@@ -283,69 +161,6 @@ test("keeps B's discount and status when A's offline quote arrives", async ({ sc
 
   expect([a.getProject(projectId), b.getProject(projectId)]).toMatchObject([terms, terms]);
   expect(b.runtime.selectors.selectContents(b.state, projectId)?.quoteRevisions).toHaveLength(1);
-});
-
-test('applies the valid edits around a 422, and lists that one intact', async ({ scenario }) => {
-  const { a, team } = scenario;
-  const invalidDoor = { ...team.calculateDoor(a, { label: 'D2', sortIndex: 1 }), qty: 1000 };
-  a.isOffline = true;
-  await scenario.addDoor(a, { label: 'D1' });
-  await a.save('doors', invalidDoor, null);
-  await scenario.addDoor(a, { label: 'D3', sortIndex: 2 });
-
-  await scenario.syncBoth();
-
-  scenario.expectDoorsOnBoth([{ label: 'D1' }, { label: 'D3' }]);
-  expect(a.queue.rejectedMutations).toMatchObject([
-    {
-      failure: { status: 422, fields: { 'records.0.qty': ['max_value'] } },
-      mutation: { operation: { records: [invalidDoor] } },
-    },
-  ]);
-});
-
-test('resumes by itself after a kill during a send, and applies the edit once', async ({
-  scenario,
-}) => {
-  const { a, b } = scenario;
-  await scenario.addSharedDoor();
-  a.interceptRequest = async (request, send) => {
-    const response = await send(request);
-    if (request.method === 'PUT') await a.kill();
-    return response;
-  };
-  await scenario.editDoor(a, { qty: 2 });
-  await expect.poll(() => a.isAlive).toBe(false);
-  await b.sync();
-  const [appliedDoor] = scenario.getDoors(b);
-  a.interceptRequest = (request, send) => send(request);
-
-  await a.restart();
-
-  await expect.poll(() => a.queue.pendingMutations).toEqual([]);
-  expect(scenario.getDoors(a)).toMatchObject([{ qty: 2, revision: appliedDoor.revision }]);
-});
-
-test('delivers a write that commits while a pull is under way', async ({ scenario }) => {
-  const { a, b } = scenario;
-  b.interceptRequest = async (request, send) => {
-    const response = await send(request);
-    if (!request.url.includes('/sync')) return response;
-    b.interceptRequest = (nextRequest) => send(nextRequest);
-    await scenario.addDoor(a);
-    await a.sync();
-    return response;
-  };
-
-  await b.sync();
-  await b.sync();
-
-  expect(scenario.getDoors(b)).toHaveLength(1);
-});
-
-test("brings a colleague's change through the socket", async ({ scenario }) => {
-  await scenario.addDoor(scenario.a);
-  await expect.poll(() => scenario.getDoors(scenario.b)).toHaveLength(1);
 });
 
 test('rejects an edit of a deleted door, and restores the door with it on retry', async ({
@@ -400,13 +215,4 @@ test('returns a deleted model as inactive when an offline door uses it', async (
   await scenario.syncBoth();
 
   expect(b.runtime.selectors.selectCatalog(b.state).models[team.modelId]?.active).toBe(false);
-});
-
-test('closes the workshop on the phone of a removed member', async ({ scenario }) => {
-  const { a, b } = scenario;
-  const { data: team } = await a.runtime.api.GET('/workshop/team');
-  await a.runtime.api.DELETE('/workshop/members/{id}', {
-    params: { path: { id: team!.members[1].id } },
-  });
-  await expect.poll(() => b.state.session.endReason).toBe('removed');
 });
