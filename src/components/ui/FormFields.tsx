@@ -11,7 +11,6 @@ import { NumberField, type NumberFieldProps } from './NumberField';
 import { SegmentedControl, type SegmentedControlProps } from './SegmentedControl';
 import { Select, type SelectProps } from './Select';
 import { Stepper, type StepperProps } from './Stepper';
-import { SwitchRow, type ToggleProps } from './Switch';
 import { TextField, type TextFieldProps } from './TextField';
 import { useAsyncPress, type PressHandler } from './useAsyncPress';
 import { useFieldErrorText } from './useFieldErrorText';
@@ -129,13 +128,4 @@ export function FormSegmentedControl<
   return (
     <SegmentedControl value={field.value} onChange={field.onChange} showsLabel {...controlProps} />
   );
-}
-
-export function FormSwitchRow<Values extends FieldValues, Output>({
-  form,
-  name,
-  ...switchProps
-}: FieldBinding<Values, Output> & Unbound<ToggleProps>): ReactElement {
-  const { field } = useController({ control: form.control, name });
-  return <SwitchRow value={field.value} onChange={field.onChange} {...switchProps} />;
 }

@@ -105,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   dialog: {
     flexShrink: 1,

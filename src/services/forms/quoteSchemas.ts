@@ -1,17 +1,9 @@
 import { z } from 'zod';
 
-import type { Discount, PriceOverride } from '../api/records';
+import type { Discount } from '../api/records';
+import { priceOverrideSchema } from '../doors/formSchema';
 import { createFieldError } from './fieldError';
-import {
-  allowBlank,
-  createDecimalSchema,
-  createMoneySchema,
-  createPercentSchema,
-  createTextSchema,
-} from './fieldSchemas';
-
-/** The area of the largest door. */
-const MAX_MIN_AREA_M2 = 36;
+import { createMoneySchema, createPercentSchema, createTextSchema } from './fieldSchemas';
 
 export const marginSchema = z.object({ marginPct: createPercentSchema() });
 
@@ -41,33 +33,4 @@ export function createDiscountSchema(
     .transform((values) => ({ mode: values.mode, value: Number(values[values.mode]) }));
 }
 
-export interface DoorPriceValues {
-  mode: 'margin' | PriceOverride['mode'];
-  perSet: string;
-  perM2: string;
-  minAreaM2: string;
-}
-
-const doorPriceFields = z.object({ perSet: z.string(), perM2: z.string(), minAreaM2: z.string() });
-
-/** Gives null for a door that is priced by the project's margin. */
-export const doorPriceSchema: z.ZodType<{ priceOverride: PriceOverride | null }, DoorPriceValues> =
-  z
-    .discriminatedUnion('mode', [
-      doorPriceFields.extend({ mode: z.literal('margin') }),
-      doorPriceFields.extend({ mode: z.literal('perSet'), perSet: createMoneySchema() }),
-      doorPriceFields.extend({
-        mode: z.literal('perM2'),
-        perM2: createMoneySchema(),
-        minAreaM2: allowBlank(createDecimalSchema({ max: MAX_MIN_AREA_M2, maxDecimals: 2 })),
-      }),
-    ])
-    .transform((values) => {
-      if (values.mode === 'margin') return { priceOverride: null };
-      return {
-        priceOverride:
-          values.mode === 'perSet'
-            ? { mode: values.mode, amount: values.perSet, minAreaM2: 0 }
-            : { mode: values.mode, amount: values.perM2, minAreaM2: values.minAreaM2 ?? 0 },
-      };
-    });
+export const doorPriceSchema = z.object({ priceOverride: priceOverrideSchema });

@@ -1,7 +1,6 @@
 import type { common as vietnamese } from '../vi/common';
 
 export const common: typeof vietnamese = {
-  add: 'Add',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
@@ -10,7 +9,6 @@ export const common: typeof vietnamese = {
   clearSearch: 'Clear search',
   close: 'Close',
   continue: 'Continue',
-  create: 'Create',
   decrease: 'Decrease',
   delete: 'Delete',
   done: 'Done',
@@ -28,7 +26,6 @@ export const common: typeof vietnamese = {
   notFound: 'This item no longer exists',
   notFoundMessage: 'Someone in your workshop may have deleted it.',
   pendingSync: 'Waiting to sync',
-  remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',

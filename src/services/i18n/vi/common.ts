@@ -1,5 +1,4 @@
 export const common = {
-  add: 'Thêm',
   all: 'Tất cả',
   back: 'Quay lại',
   cancel: 'Hủy',
@@ -8,7 +7,6 @@ export const common = {
   clearSearch: 'Xóa nội dung tìm',
   close: 'Đóng',
   continue: 'Tiếp tục',
-  create: 'Tạo mới',
   decrease: 'Giảm',
   delete: 'Xóa',
   done: 'Xong',
@@ -26,7 +24,6 @@ export const common = {
   notFound: 'Mục này không còn nữa',
   notFoundMessage: 'Có thể một thành viên trong xưởng đã xóa mục này.',
   pendingSync: 'Đang chờ đồng bộ',
-  remove: 'Bỏ',
   retry: 'Thử lại',
   save: 'Lưu',
   saved: 'Đã lưu',
