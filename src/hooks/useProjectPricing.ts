@@ -9,8 +9,9 @@ import {
   collectBarDemands,
   planBarUsages,
   type PricedDoors,
-  priceDoorsWithBarUsages,
+  priceLine,
   type ProjectTotals,
+  sumLines,
 } from '../services/calculation/pricing';
 import { useEdits } from './useEdits';
 import { useProjectContents } from './useProjectContents';
@@ -25,15 +26,18 @@ export interface ProjectPricing {
 
 const NO_BAR_USAGES: BarUsages = new Map();
 
-// Memoized on the store's `doors` array, so that all mounted screens share one computation.
+// Memoized on the store's objects: all mounted screens share one computation, and saving a door
+// prices only that door again.
 
 const getBarDemands = weakMapMemoize((doors: readonly Door[]) => {
   const demands = collectBarDemands(doors);
   return { demands, demandsKey: JSON.stringify([...demands]) };
 });
 
+const getLine = weakMapMemoize(priceLine<Door>);
+
 const getPricing = weakMapMemoize((doors: readonly Door[], marginPct: number, usages: BarUsages) =>
-  priceDoorsWithBarUsages({ doors, marginPct }, usages),
+  sumLines(doors.map((door) => getLine(door, marginPct, usages))),
 );
 
 /** Returns undefined during a search, which runs only when pieces priced per bar have changed. */

@@ -38,12 +38,12 @@ export function DocumentPicker({ value, onChange }: DocumentPickerProps): ReactE
               />
             </View>
             <Column gap="none" fill>
-              <Row wrap gap="none" align="baseline" style={styles.title}>
+              <View style={styles.title}>
                 <Text variant="subheading">{t(`documents.titles.${kind}`)}</Text>
                 <Text variant="caption" weight="semibold" color="primary">
                   {t(`exporting.kinds.${kind}.reader`)}
                 </Text>
-              </Row>
+              </View>
               <Text variant="caption">{t(`exporting.kinds.${kind}.contents`)}</Text>
               <Row gap="xs">
                 <Icon icon={EyeOff} size={13} color="textMuted" />
@@ -84,6 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primarySurface,
   },
   selectedTile: { backgroundColor: colors.primary },
-  title: { columnGap: spacing.sm },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   omits: { flex: 1 },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CostComponents } from '../../services/calculation/pricing';
-import { Column, radius, Row, Text, useTheme } from '../ui';
+import { Column, radius, Row, spacing, Text, useTheme } from '../ui';
 import { useFormatAmount } from './useFormatAmount';
 
 const SEGMENT_NAMES = ['profiles', 'glass', 'accessories', 'labour', 'margin'] as const;
@@ -37,7 +37,7 @@ export function CostBar({
           <View key={label} style={{ flex: (amount / sum) * 100, backgroundColor: color }} />
         ))}
       </View>
-      <Row wrap gap="none" style={styles.legend}>
+      <View style={styles.legend}>
         {segments.map(({ label, color }) => (
           <Row key={label} gap="xs">
             <View style={[styles.dot, { backgroundColor: color }]} />
@@ -46,13 +46,13 @@ export function CostBar({
             </Text>
           </Row>
         ))}
-      </Row>
+      </View>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { height: 10, flexDirection: 'row', gap: 2, borderRadius: radius.pill, overflow: 'hidden' },
-  legend: { columnGap: 10 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   dot: { width: 9, height: 9, borderRadius: radius.pill },
 });

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '../../hooks/useLanguage';
 import { useQuoteEdits } from '../../hooks/useQuoteEdits';
-import type { Door, Language, PriceOverride } from '../../services/api/records';
+import type { Door } from '../../services/api/records';
 import {
   calculateSetPrice,
   getBilledAreaM2,
   type PricedLine,
 } from '../../services/calculation/pricing';
 import { formatFieldNumber } from '../../services/forms';
-import { doorPriceSchema, type DoorPriceValues } from '../../services/forms/quoteSchemas';
+import { doorPriceSchema } from '../../services/forms/quoteSchemas';
 import { formatDecimal, formatPlainDecimal } from '../../utils';
 import { formatSize, joinDetails } from '../../utils/formatMeasures';
 import {
@@ -39,16 +39,6 @@ interface DoorPriceSheetProps {
   onClose: () => void;
 }
 
-function getInitialValues(override: PriceOverride | null, language: Language): DoorPriceValues {
-  return {
-    mode: override?.mode ?? 'margin',
-    perSet: '',
-    perM2: '',
-    minAreaM2: formatFieldNumber('decimal', override?.minAreaM2 || null, language),
-    ...(override && { [override.mode]: formatFieldNumber('money', override.amount, language) }),
-  };
-}
-
 export function DoorPriceSheet({
   line,
   sameModelDoors,
@@ -62,11 +52,18 @@ export function DoorPriceSheet({
   const { door, cost } = line;
   const [baseRevision] = useState(door.revision);
   const [appliesToModel, setAppliesToModel] = useState(false);
-  const form = useZodForm(doorPriceSchema, getInitialValues(door.priceOverride, language));
+  const form = useZodForm(doorPriceSchema, {
+    priceOverride: {
+      mode: door.priceOverride?.mode ?? 'margin',
+      amount: formatFieldNumber('money', door.priceOverride?.amount ?? null, language),
+      minAreaM2: formatFieldNumber('decimal', door.priceOverride?.minAreaM2 || null, language),
+    },
+  });
   const values = useWatch({ control: form.control });
+  const mode = values.priceOverride?.mode;
   const typed = doorPriceSchema.safeParse(values).data;
   const price = typed ? calculateSetPrice({ ...door, ...typed }, { cost, marginPct }) : null;
-  const canApplyToModel = values.mode !== 'perSet' && sameModelDoors.length > 0;
+  const canApplyToModel = mode !== 'perSet' && sameModelDoors.length > 0;
 
   const savePrice = form.handleSubmit(async ({ priceOverride }) => {
     const otherDoors = canApplyToModel && appliesToModel ? sameModelDoors : [];
@@ -90,39 +87,39 @@ export function DoorPriceSheet({
     >
       <FormSegmentedControl
         form={form}
-        name="mode"
+        name="priceOverride.mode"
         label={t('quote.price.mode')}
         showsLabel={false}
         options={MODES.map((value) => ({ value, label: t(`quote.price.modes.${value}`) }))}
       />
-      {values.mode === 'margin' && (
+      {mode === 'margin' && (
         <Text color="textMuted">
           {t('quote.price.marginNote', { percent: formatPlainDecimal(marginPct, language) })}
         </Text>
       )}
-      {values.mode === 'perSet' && (
+      {mode === 'perSet' && (
         <FormNumberField
           form={form}
-          name="perSet"
+          name="priceOverride.amount"
           kind="money"
           size="large"
           label={t('quote.price.perSet')}
           onSubmit={savePrice}
         />
       )}
-      {values.mode === 'perM2' && (
+      {mode === 'perM2' && (
         <>
           <FormNumberField
             form={form}
-            name="perM2"
+            name="priceOverride.amount"
             kind="money"
             size="large"
             label={t('quote.price.perM2')}
-            next="minAreaM2"
+            next="priceOverride.minAreaM2"
           />
           <FormNumberField
             form={form}
-            name="minAreaM2"
+            name="priceOverride.minAreaM2"
             kind="decimal"
             suffix="m²"
             label={t('quote.price.minArea')}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, type ButtonProps, Row, spacing, Stat } from '../ui';
+import { Button, type ButtonProps, Row, Stat } from '../ui';
 import { useFormatAmount } from './useFormatAmount';
 
 /** The button moves under a total that is too long to share its line. */
@@ -16,7 +16,7 @@ export function TotalFooter({
   const { t } = useTranslation();
   const formatAmount = useFormatAmount();
   return (
-    <Row wrap gap="none" style={styles.footer}>
+    <Row wrap gap="md">
       <Stat
         label={t('quote.total')}
         value={total === null ? t('quote.noPrice') : formatAmount(total)}
@@ -27,7 +27,4 @@ export function TotalFooter({
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { rowGap: spacing.sm, columnGap: spacing.lg },
-  action: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

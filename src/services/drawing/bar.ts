@@ -1,6 +1,6 @@
 import type { PlannedPiece } from '../api/records';
 import { type Callout, drawCallouts } from './callouts';
-import { type Box, clamp, getCenter, getHeight, getWidth, traceBox, traceLine } from './geometry';
+import { type Box, clamp, getCenter, getWidth, traceBox } from './geometry';
 import { tracePiece } from './piece';
 import type { Drawing, Paint, Shape, TextShape } from './shapes';
 import { estimateTextWidth } from './textMetrics';
@@ -34,17 +34,19 @@ export function getPieceFill({ doorIndex }: BarPiece): Paint {
   return doorIndex < 0 ? 'frame' : { doorIndex };
 }
 
+/** Uses whole numbers, because formatting decimals would dominate the time of a long document. */
 function traceHatching(box: Box): string {
-  const height = getHeight(box);
-  const lines: string[] = [];
-  for (let bottomX = box.left - height; bottomX < box.right; bottomX += HATCH_PITCH) {
-    const startX = Math.max(bottomX, box.left);
-    const endX = Math.min(bottomX + height, box.right);
-    lines.push(
-      traceLine([startX, box.bottom - (startX - bottomX)], [endX, box.bottom - (endX - bottomX)]),
-    );
+  const left = Math.ceil(box.left);
+  const right = Math.floor(box.right);
+  const bottom = Math.floor(box.bottom);
+  const height = bottom - Math.ceil(box.top);
+  let data = '';
+  for (let bottomX = left - height + 1; bottomX < right; bottomX += HATCH_PITCH) {
+    const startX = Math.max(bottomX, left);
+    const endX = Math.min(bottomX + height, right);
+    data += `M${startX} ${bottom + bottomX - startX}L${endX} ${bottom + bottomX - endX}`;
   }
-  return lines.join('');
+  return data;
 }
 
 /** The length and the door label inside the piece, as far as they fit there. */

@@ -60,29 +60,24 @@ function collectDemand(
   return { stock, pieces };
 }
 
-/** Returns the demand of `projectDoors` for each profile that one of `doors` prices per bar. */
-function collectDemands(
-  doors: readonly PriceableDoor[],
-  projectDoors: readonly PriceableDoor[],
-): BarDemands {
-  const demands = new Map<string, BarDemand>();
-  for (const door of doors) {
-    for (const profile of door.snapshot.profiles) {
-      if (profile.priceMode !== 'perBar') continue;
-      const key = getBarKey(door, profile);
-      if (!demands.has(key)) demands.set(key, collectDemand(door, profile, projectDoors));
-    }
-  }
-  return demands;
-}
-
 function getUsedLengthMm({ pieces, stock }: BarDemand): number {
   return pieces.reduce((sum, piece) => sum + (piece.lengthMm + stock.kerfMm) * piece.pieceCount, 0);
 }
 
-/** Empty when nothing is priced per bar. */
+function listProfilesPricedPerBar(door: PriceableDoor): ProfileSnapshot[] {
+  return door.snapshot.profiles.filter((profile) => profile.priceMode === 'perBar');
+}
+
+/** Returns the project's demand for each profile and color that is priced per bar. */
 export function collectBarDemands(doors: readonly PriceableDoor[]): BarDemands {
-  return collectDemands(doors, doors);
+  const demands = new Map<string, BarDemand>();
+  for (const door of doors) {
+    for (const profile of listProfilesPricedPerBar(door)) {
+      const key = getBarKey(door, profile);
+      if (!demands.has(key)) demands.set(key, collectDemand(door, profile, doors));
+    }
+  }
+  return demands;
 }
 
 export async function planBarUsages(demands: BarDemands, signal?: AbortSignal): Promise<BarUsages> {
@@ -95,19 +90,29 @@ export async function planBarUsages(demands: BarDemands, signal?: AbortSignal): 
   return barUsages;
 }
 
+/** The used length by bar key. The Door form passes the same array on every keystroke. */
+const usedLengthsByDoors = new WeakMap<readonly PriceableDoor[], Map<string, number>>();
+
 /** Estimates the bars of `door`'s profiles from their total length, without planning cuts. */
 export function estimateBarUsages(
   door: PriceableDoor,
   otherDoors: readonly PriceableDoor[],
 ): BarUsages {
+  const otherLengthsMm = usedLengthsByDoors.get(otherDoors) ?? new Map<string, number>();
+  usedLengthsByDoors.set(otherDoors, otherLengthsMm);
+
   const barUsages = new Map<string, BarUsage>();
-  for (const [key, demand] of collectDemands([door], [door, ...otherDoors])) {
-    const usedLengthMm = getUsedLengthMm(demand);
+  for (const profile of listProfilesPricedPerBar(door)) {
+    const key = getBarKey(door, profile);
+    const otherLengthMm =
+      otherLengthsMm.get(key) ?? getUsedLengthMm(collectDemand(door, profile, otherDoors));
+    otherLengthsMm.set(key, otherLengthMm);
+
+    const demand = collectDemand(door, profile, [door]);
+    const usedLengthMm = getUsedLengthMm(demand) + otherLengthMm;
     // The last piece of a bar can end without a kerf.
-    const barCount = Math.ceil(
-      usedLengthMm / (getUsableLengthMm(demand.stock) + demand.stock.kerfMm),
-    );
-    barUsages.set(key, { barCount, usedLengthMm });
+    const barLengthMm = getUsableLengthMm(demand.stock) + demand.stock.kerfMm;
+    barUsages.set(key, { barCount: Math.ceil(usedLengthMm / barLengthMm), usedLengthMm });
   }
   return barUsages;
 }

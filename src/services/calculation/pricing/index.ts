@@ -3,7 +3,7 @@ export { type BarUsages, collectBarDemands, planBarUsages } from './barShares';
 export { getBilledAreaM2, getLineAreaM2, getOverridePrice } from './billedArea';
 export { isMissingFromCatalog } from './missingPrices';
 export { calculateSetPrice, estimateDoorPrice } from './priceDoor';
-export { priceDoors, priceDoorsWithBarUsages } from './priceDoors';
+export { priceDoors, priceLine, sumLines } from './priceDoors';
 export { calculateBarCost } from './profilePrice';
 export { calculateMarkupPct, calculateProfit, calculateProfitAfterPurchase } from './profit';
 export { calculateProjectTotals, type ProjectTerms, type ProjectTotals } from './totals';

@@ -1,20 +1,23 @@
+import { yieldToEventLoop } from '../../../utils';
 import { discardIfOverLimit, exceedsAmountLimit, multiplyAmount, sumAmounts } from './amounts';
 import { type BarUsages, collectBarDemands, planBarUsages } from './barShares';
 import { removeRepeatedPrices } from './missingPrices';
 import { priceDoor } from './priceDoor';
 import type { PriceableDoor, PricedDoors, PricedLine } from './types';
 
-export interface PriceDoorsInput<TDoor extends PriceableDoor> {
-  /** Every door of one project, because doors share the bars of a profile priced per bar. */
-  doors: readonly TDoor[];
-  marginPct: number;
+const DOORS_PER_TASK = 100;
+
+export function priceLine<TDoor extends PriceableDoor>(
+  door: TDoor,
+  marginPct: number,
+  barUsages: BarUsages,
+): PricedLine<TDoor> {
+  return { door, ...priceDoor(door, marginPct, barUsages) };
 }
 
-export function priceDoorsWithBarUsages<TDoor extends PriceableDoor>(
-  { doors, marginPct }: PriceDoorsInput<TDoor>,
-  barUsages: BarUsages,
+export function sumLines<TDoor extends PriceableDoor>(
+  lines: PricedLine<TDoor>[],
 ): PricedDoors<TDoor> {
-  const lines = doors.map((door) => ({ door, ...priceDoor(door, marginPct, barUsages) }));
   const sumSets = (getAmount: (line: PricedLine) => number | null): number | null =>
     sumAmounts(lines.map((line) => multiplyAmount(getAmount(line), line.door.qty)));
   const cost = sumSets((line) => line.cost);
@@ -35,11 +38,19 @@ export function priceDoorsWithBarUsages<TDoor extends PriceableDoor>(
   };
 }
 
-/** Prices a project's doors from their snapshots. Plans the cuts of profiles priced per bar. */
+/**
+ * Prices `doors` from their snapshots, and yields to the event loop as it goes. `doors` must be
+ * all of one project, because they share the bars of a profile that is priced per bar.
+ */
 export async function priceDoors<TDoor extends PriceableDoor>(
-  input: PriceDoorsInput<TDoor>,
-  options: { signal?: AbortSignal } = {},
+  { doors, marginPct }: { doors: readonly TDoor[]; marginPct: number },
+  { signal }: { signal?: AbortSignal } = {},
 ): Promise<PricedDoors<TDoor>> {
-  const barUsages = await planBarUsages(collectBarDemands(input.doors), options.signal);
-  return priceDoorsWithBarUsages(input, barUsages);
+  const barUsages = await planBarUsages(collectBarDemands(doors), signal);
+  const lines: PricedLine<TDoor>[] = [];
+  for (const door of doors) {
+    lines.push(priceLine(door, marginPct, barUsages));
+    if (lines.length % DOORS_PER_TASK === 0) await yieldToEventLoop();
+  }
+  return sumLines(lines);
 }

@@ -10,7 +10,7 @@ export const exporting = {
     quote: {
       reader: 'Cho khách hàng',
       contents: 'Hình cửa, giá bán và điều khoản',
-      omits: 'Không có giá vốn, lãi, kích thước cắt',
+      omits: 'Không có giá vốn, lãi, số đo cắt',
     },
     production: {
       reader: 'Cho thợ cắt',
@@ -20,7 +20,7 @@ export const exporting = {
     orders: {
       reader: 'Cho nhà cung cấp',
       contents: 'Đơn riêng cho nhôm, kính, phụ kiện',
-      omits: 'Không có giá tiền, thông tin khách',
+      omits: 'Không có giá tiền và tên khách',
     },
   },
   language: 'Ngôn ngữ của tài liệu',
@@ -38,8 +38,7 @@ export const exporting = {
   messages: 'Gửi dạng tin nhắn Zalo',
   staleLengths: {
     title: 'Chưa xuất được kích thước cắt',
-    message:
-      'Công thức đã đổi nên kích thước của {{labels}} không còn khớp. Hãy tính lại, hoặc chọn giữ kích thước cũ.',
+    message: 'Công thức của {{labels}} đã đổi. Hãy tính lại hoặc giữ kích thước cũ.',
   },
   stalePrices: {
     title: 'Tính lại trước khi xuất?',
