@@ -34,7 +34,7 @@ def expand_system(*, library: Library, system: System, language: Language) -> Ex
         for family_key, options in system.families.items()
         for variant in list_variants(library.families[family_key], options)
     ]
-    models_by_key = {
+    models_by_key: dict[str, Record] = {
         variant.key: build_model(library, system, variant, language) | {"sortIndex": index}
         for index, variant in enumerate(variants)
     }

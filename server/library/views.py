@@ -20,7 +20,7 @@ class LibrarySystemListView(APIView):
     def get(self, request: Request) -> Response:
         language = serializers.LanguageQuerySerializer.parse(request.query_params)["language"]
         reply = {"systems": list_library_systems(language)}
-        return Response(serializers.LibrarySystemListSerializer(reply).data)
+        return Response(serializers.LibrarySystemListSerializer.dump(reply))
 
 
 class LibrarySystemView(APIView):
@@ -34,7 +34,7 @@ class LibrarySystemView(APIView):
         system = get_library_system(key, language)
         priced_ids = find_priced_ids(get_workshop_id(request), system["file"])
         reply = system | {"priced_ids": priced_ids}
-        return Response(serializers.LibrarySystemSerializer(reply).data)
+        return Response(serializers.LibrarySystemSerializer.dump(reply))
 
 
 class ImportPreviewView(APIView):
@@ -45,7 +45,7 @@ class ImportPreviewView(APIView):
         """Validates a shared file, and stores nothing."""
         file = serializers.SystemFileSerializer.parse(request.data)
         reply = {"file": file, "priced_ids": find_priced_ids(get_workshop_id(request), file)}
-        return Response(serializers.ImportPreviewSerializer(reply).data)
+        return Response(serializers.ImportPreviewSerializer.dump(reply))
 
 
 class SystemImportView(APIView):
@@ -59,4 +59,4 @@ class SystemImportView(APIView):
         with begin_write(get_workshop_id(request)) as write:
             record_ids = import_system(write, **values)
         reply = values | {"revision": write.revision, "record_ids": record_ids}
-        return Response(serializers.SystemImportReplySerializer(reply).data)
+        return Response(serializers.SystemImportReplySerializer.dump(reply))
