@@ -107,7 +107,10 @@ export function DoorForm(props: DoorFormProps): ReactElement {
       }
       footer={
         <Row>
-          <PriceStat pricing={preview.pricing} />
+          <PriceStat
+            pricing={preview.pricing}
+            isOwnPrice={values.priceOverride.mode !== 'margin'}
+          />
           {!door && (
             <Button
               variant="secondary"
@@ -148,7 +151,7 @@ export function DoorForm(props: DoorFormProps): ReactElement {
             form={form}
             name="qty"
             label={t('doors.form.quantity')}
-            caption={t('doors.form.quantityCaption')}
+            caption={t('doors.form.quantityUnit', { count: Number(values.qty) })}
             min={1}
             max={MAX_DOOR_QUANTITY}
             style={styles.stepper}

@@ -36,7 +36,7 @@ export function DoorMenu({ door, doors, project }: DoorMenuProps): ReactElement 
     if (project.status === 'inProduction') sentences.push(t('doors.result.deleteInProduction'));
     const isConfirmed = await confirm({
       title: t('doors.result.deleteTitle', { label }),
-      message: sentences.join(' '),
+      message: sentences.join('\n'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -49,7 +49,7 @@ function DoorResult({ door, doors, project }: DoorResultProps): ReactElement {
       }
       footer={
         <Row>
-          <PriceStat pricing={line} />
+          <PriceStat pricing={line} isOwnPrice={door.priceOverride !== null} />
           <Button
             icon={Pencil}
             label={t('doors.result.edit')}

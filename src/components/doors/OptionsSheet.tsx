@@ -38,7 +38,10 @@ export function OptionsSheet(props: OptionsSheetProps): ReactElement {
       onClose={onClose}
       footer={
         <Row gap="md">
-          <PriceStat pricing={preview.pricing} />
+          <PriceStat
+            pricing={preview.pricing}
+            isOwnPrice={values.priceOverride.mode !== 'margin'}
+          />
           <Button label={t('common.done')} onPress={closeIfValid} style={styles.doneButton} />
         </Row>
       }

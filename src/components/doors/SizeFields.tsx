@@ -24,7 +24,7 @@ interface SizeFieldProps {
   form: DoorFormControl;
   name: SizeFieldName;
   nextName: SizeFieldName | undefined;
-  label: string;
+  title: string;
   placeholder: string | undefined;
   isInvalid: boolean;
   isWide: boolean;
@@ -32,7 +32,9 @@ interface SizeFieldProps {
 }
 
 function SizeField(props: SizeFieldProps): ReactElement {
-  const { form, name, nextName, isWide, onFocusChange, ...fieldProps } = props;
+  const { form, name, nextName, title, isWide, onFocusChange, ...fieldProps } = props;
+  const { t } = useTranslation();
+  const label = t('doors.form.sizeLabel', { name: title });
   // A colleague may add a parameter to the model while the form is open.
   const { field } = useController({ control: form.control, name, defaultValue: '' });
   const { ref, value, onChange } = field;
@@ -40,6 +42,9 @@ function SizeField(props: SizeFieldProps): ReactElement {
     <NumberField
       {...fieldProps}
       ref={ref}
+      aria-label={label}
+      // A third of a small screen has no room for a parameter's name and its unit.
+      label={!isWide && name.startsWith('parameters.') ? title : label}
       kind="length"
       size="large"
       value={value}
@@ -105,7 +110,7 @@ export function SizeFields(props: SizeFieldsProps): ReactElement {
             form={form}
             name={name}
             nextName={fields[index + 1]?.name}
-            label={t('doors.form.sizeLabel', { name: title })}
+            title={title}
             placeholder={defaultMm?.toString()}
             isInvalid={messages[index] !== undefined}
             isWide={fields.length % 3 !== 0}
