@@ -11,6 +11,7 @@ export const errors: typeof vietnamese = {
   mail_unavailable: 'Email cannot be sent right now. Try again in a few minutes.',
   throttled: 'Too many attempts. Wait a while and try again.',
   parse_error: 'The server could not read the request. Update the app.',
+  method_not_allowed: 'The server does not support this request. Update the app.',
   not_found: 'This item, or one that it uses, no longer exists.',
   validation_error: 'A value is not valid. Check it and save again.',
   not_authenticated: 'Sign in to continue.',

@@ -10,6 +10,7 @@ export const errors = {
   mail_unavailable: 'Hiện chưa gửi được email. Hãy thử lại sau ít phút.',
   throttled: 'Bạn đã thử quá nhiều lần. Hãy đợi một lúc rồi thử lại.',
   parse_error: 'Máy chủ không đọc được yêu cầu. Hãy cập nhật ứng dụng.',
+  method_not_allowed: 'Máy chủ không hỗ trợ yêu cầu này. Hãy cập nhật ứng dụng.',
   not_found: 'Mục này, hoặc một mục mà nó sử dụng, không còn tồn tại.',
   validation_error: 'Có giá trị không hợp lệ. Hãy kiểm tra lại rồi lưu.',
   not_authenticated: 'Hãy đăng nhập để tiếp tục.',
