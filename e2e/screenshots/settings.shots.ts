@@ -12,9 +12,9 @@ test('settings and their forms', async ({ page, t, seeder, signIn, capture }) =>
 
   await clickButton(page, new RegExp(DEMO_SETTINGS.name));
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: t('models.picture.choose') }).click();
+  await page.getByRole('button', { name: t('common.picture.choose') }).click();
   await (await fileChooser).setFiles('assets/icon.png');
-  await page.getByRole('button', { name: t('models.picture.replace') }).waitFor();
+  await page.getByRole('button', { name: t('common.picture.replace') }).waitFor();
   await capture('settings-details');
   await clickButton(page, t('common.save'));
 

@@ -8,10 +8,10 @@ import { ErrorState, LoadingState, Screen } from '../ui';
 /** Shown after sign-in, until the device holds the workshop. */
 export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isSyncing, syncNow } = useSyncStatus();
+  const { failure, syncNow } = useSyncStatus();
   return (
     <Screen>
-      {isSyncing ? (
+      {failure === null ? (
         <LoadingState />
       ) : (
         <ErrorState

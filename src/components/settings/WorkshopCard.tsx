@@ -7,7 +7,6 @@ import { Image, View } from 'react-native';
 import { useUploadedImage } from '../../hooks/useImages';
 import { useIsPending } from '../../hooks/useSyncStatus';
 import { useWorkshop } from '../../hooks/useWorkshop';
-import { joinDetails } from '../../utils';
 import {
   createThemedStyles,
   Icon,
@@ -45,7 +44,7 @@ export function WorkshopCard(): ReactElement {
           </View>
         }
         title={<Text variant="heading">{name}</Text>}
-        subtitle={joinDetails([address, phone]) || t('settings.details.placeholder')}
+        subtitle={[address, phone].filter(Boolean).join('\n') || t('settings.details.placeholder')}
         trailing={isPending && <PendingMark />}
         hasChevron
         onPress={() => router.navigate('/settings/details')}
