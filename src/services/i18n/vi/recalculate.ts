@@ -15,7 +15,7 @@ export const recalculate = {
     labour: 'Giá nhân công đã đổi',
     waste: 'Tỷ lệ hao hụt đã đổi',
     kerf: 'Mạch cắt đã đổi',
-    endTrim: 'Phần bỏ đầu cây đã đổi',
+    endTrim: 'Phần tề đầu cây đã đổi',
     description: 'Tên hoặc mã {{name}} đã đổi',
   },
   moreChanges_one: 'Xem thêm {{count}} thay đổi',

@@ -4,9 +4,9 @@ export const settings = {
     title: 'Cắt',
     kerfMm: 'Mạch cắt (mm)',
     kerfHint: 'Mỗi đoạn cắt tốn thêm chừng này trên cây.',
-    endTrimMm: 'Bỏ đầu cây (mm)',
+    endTrimMm: 'Tề đầu cây (mm)',
     endTrimHint: 'Tổng phần hai đầu cây không dùng được.',
-    summary: 'Mạch cắt {{kerfMm}} mm · bỏ đầu cây {{endTrimMm}} mm',
+    summary: 'Mạch cắt {{kerfMm}} mm · tề đầu {{endTrimMm}} mm',
   },
   pricing: {
     title: 'Tính giá',
