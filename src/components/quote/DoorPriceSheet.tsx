@@ -10,7 +10,7 @@ import {
   getBilledAreaM2,
   type PricedLine,
 } from '../../services/calculation/pricing';
-import { formatFieldNumber } from '../../services/forms';
+import { toFormValues } from '../../services/doors/formSchema';
 import { doorPriceSchema } from '../../services/forms/quoteSchemas';
 import { formatDecimal, formatPlainDecimal } from '../../utils';
 import { formatSize, joinDetails } from '../../utils/formatMeasures';
@@ -53,11 +53,7 @@ export function DoorPriceSheet({
   const [baseRevision] = useState(door.revision);
   const [appliesToModel, setAppliesToModel] = useState(false);
   const form = useZodForm(doorPriceSchema, {
-    priceOverride: {
-      mode: door.priceOverride?.mode ?? 'margin',
-      amount: formatFieldNumber('money', door.priceOverride?.amount ?? null, language),
-      minAreaM2: formatFieldNumber('decimal', door.priceOverride?.minAreaM2 || null, language),
-    },
+    priceOverride: toFormValues(door, language).priceOverride,
   });
   const values = useWatch({ control: form.control });
   const mode = values.priceOverride?.mode;

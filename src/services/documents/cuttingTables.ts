@@ -47,9 +47,11 @@ function createBarCell(row: CuttingRow): Box {
 }
 
 function describeTable(table: CuttingTable, { t, language }: Locale): string {
-  const { stockLengthMm, kerfMm, endTrimMm } = table.stock;
+  const { kerfMm, endTrimMm } = table.stock;
   return joinDetails([
-    t('documents.cutting.bars', { count: table.barCount, stockLengthMm }),
+    ...Array.from(table.barCountsByLengthMm, ([stockLengthMm, count]) =>
+      t('documents.cutting.bars', { count, stockLengthMm }),
+    ),
     table.barWeightKg === null ? null : formatWeight(table.barWeightKg, language),
     t('documents.cutting.kerf', { kerfMm }),
     endTrimMm > 0 ? t('documents.cutting.endTrim', { endTrimMm }) : null,

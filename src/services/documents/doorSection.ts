@@ -71,7 +71,10 @@ export function createDoorSection(
     createItems: (pageHeightPx) => {
       const tables = layOutDoorTables(door, locale);
       const note = door.note.trim()
-        ? createParagraphs(locale.t('documents.door.note', { note: door.note }), 'strong')
+        ? [
+            createSpacer(6),
+            ...createParagraphs(locale.t('documents.door.note', { note: door.note }), 'strong'),
+          ]
         : [];
       const freeHeightPx = tables.reduce(
         (heightPx, table) => heightPx - getTableHeightPx(table),

@@ -1,12 +1,12 @@
 import { joinDetails } from '../../utils/formatMeasures';
 import {
-  type Box,
   createColumns,
   createImage,
   createRule,
   createSpacer,
   createStack,
   createText,
+  type Section,
 } from './layout';
 import { formatTimestamp, type Locale } from './locale';
 import type { DocumentHeading } from './types';
@@ -17,8 +17,9 @@ const LOGO_SIZE_PX = 56;
 export function createPageHeader(
   input: { title: string; heading: DocumentHeading; logoDataUri?: string | null },
   { t }: Locale,
-): (pageLabel: string) => Box {
+): Section['createHeader'] {
   const { workshop, projectName, exportedAt } = input.heading;
+  // Only the first page has the logo, because each page would embed another copy of it.
   const logoColumns = input.logoDataUri
     ? [{ widthPx: LOGO_SIZE_PX, content: createImage(input.logoDataUri, LOGO_SIZE_PX) }]
     : [];
@@ -30,17 +31,24 @@ export function createPageHeader(
   const timestamp = formatTimestamp(exportedAt);
   const pageWord = t('documents.page');
 
-  return (pageLabel) => {
+  return (page) => {
     const subject = createStack([
       createText(input.title.toUpperCase(), 'title'),
       createText(projectName, 'strong'),
-      createText(joinDetails([timestamp, `${pageWord} ${pageLabel}`]), 'muted'),
+      createText(joinDetails([timestamp, `${pageWord} ${page.label}`]), 'muted'),
     ]);
     return createStack([
-      createColumns([...logoColumns, { content: sender }, { content: subject, align: 'right' }], {
-        gapPx: 12,
-        alignItems: 'flex-end',
-      }),
+      createColumns(
+        [
+          ...(page.isFirst ? logoColumns : []),
+          { content: sender },
+          { content: subject, align: 'right' },
+        ],
+        {
+          gapPx: 12,
+          alignItems: 'flex-end',
+        },
+      ),
       createSpacer(8),
       createRule('accentRule'),
       createSpacer(12),

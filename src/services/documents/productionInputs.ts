@@ -1,6 +1,6 @@
 import type { DoorInput, ProfileMaterial, ProjectInput, WorkshopInput } from '../api/records';
 import { getProfileLabel } from '../calculation/door';
-import { type Materials, summarizeMaterials } from '../calculation/materials';
+import { calculateWeightKg, type Materials, summarizeMaterials } from '../calculation/materials';
 import {
   type BarGroup,
   formatBarNumbers,
@@ -84,15 +84,15 @@ function buildCuttingTables(plans: readonly ProfilePlan[], materials: Materials)
   return plans.flatMap((plan) => {
     const material = materials.profiles.find(({ key }) => key === plan.key);
     if (!material) return [];
-    const { color, stock, barCount, yieldPct, offcutMm, reassignedPieces, oversizePieces } = plan;
+    const { color, stock, yieldPct, offcutMm, reassignedPieces, oversizePieces } = plan;
     return {
       code: material.profile.code,
       name: material.profile.name,
+      barCountsByLengthMm: material.barCountsByLengthMm,
       barWeightKg: material.barWeightKg,
       rows: plan.barGroups.flatMap(buildCuttingRows),
       color,
       stock,
-      barCount,
       yieldPct,
       offcutMm,
       reassignedPieces,
@@ -111,22 +111,31 @@ export function buildProductionInput(source: ProductionSource): ProductionInput 
   };
 }
 
+/** One order for each stock length, of which there are several only after that length changed. */
+function buildBarOrders({
+  profile,
+  color,
+  barCountsByLengthMm,
+  oversizePieces,
+}: Materials['profiles'][number]): BarOrder[] {
+  const oversizeLengths = oversizePieces.map(({ lengthMm, pieceCount }) => ({
+    lengthMm,
+    pieceCount,
+  }));
+  return Array.from(barCountsByLengthMm, ([stockLengthMm, barCount], orderIndex) => ({
+    code: profile.code,
+    name: profile.name,
+    color,
+    stockLengthMm,
+    barCount,
+    barWeightKg: calculateWeightKg(profile, stockLengthMm * barCount),
+    oversizePieces: orderIndex === 0 ? oversizeLengths : [],
+  }));
+}
+
 export function buildOrderItems({ profiles, glass, accessories }: Materials): OrderItems {
   const listBars = (material: ProfileMaterial): BarOrder[] =>
-    profiles
-      .filter(({ profile }) => profile.material === material)
-      .map(({ profile, color, barCount, barWeightKg, oversizePieces }) => ({
-        code: profile.code,
-        name: profile.name,
-        stockLengthMm: profile.stockLengthMm,
-        color,
-        barCount,
-        barWeightKg,
-        oversizePieces: oversizePieces.map(({ lengthMm, pieceCount }) => ({
-          lengthMm,
-          pieceCount,
-        })),
-      }));
+    profiles.filter(({ profile }) => profile.material === material).flatMap(buildBarOrders);
   return {
     bars: { aluminum: listBars('aluminum'), upvc: listBars('upvc'), steel: listBars('steel') },
     glass,

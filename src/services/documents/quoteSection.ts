@@ -63,6 +63,7 @@ function createParties({ revision }: QuoteInput, { t }: Locale): Box[] {
 
 function createTotals(content: QuoteContent, locale: Locale): Box[] {
   const { t, language } = locale;
+  const amountWidthPx = Math.max(content.subtotal, content.total) < 1e12 ? 160 : 210;
   // Lines the amounts up with those inside the table's cells.
   const tableInset = { content: createSpacer(0), widthPx: CELL_PADDING_X_PX };
   const alignRight = (box: Box): Box =>
@@ -78,7 +79,7 @@ function createTotals(content: QuoteContent, locale: Locale): Box[] {
         { content: createText(label, style) },
         {
           content: createFigure(formatMoney(amount, language), style),
-          widthPx: 150,
+          widthPx: amountWidthPx,
           align: 'right',
         },
       ]),

@@ -6,6 +6,7 @@ import {
   buildCatalog,
   buildCutPart,
   buildDoor,
+  buildProfile,
   buildProject,
   buildWorkshop,
   TEST_TIME,
@@ -81,6 +82,14 @@ describe('the quote', () => {
     expect(await renderText('quote', records)).toContain(`Bằng chữ: ${expected}.`);
   });
 
+  test('embeds the logo once, however many pages it has', async () => {
+    const { quote } = (await buildInputs(buildTransomDoorProject(12))).quote;
+    const logoDataUri = 'data:image/png;base64,AAAA';
+    const { html } = renderDocument({ kind: 'quote', quote: { ...quote, logoDataUri } }, 'vi');
+    expect(html.match(/<section>/g)).toHaveLength(2);
+    expect(html.match(/<img /g)).toHaveLength(1);
+  });
+
   test('is available in English', async () => {
     expect(await renderText('quote', {}, 'en')).toContain('Total 768,000 ₫');
   });
@@ -137,6 +146,18 @@ describe('an order as text', () => {
     const { orders } = (await buildInputs({ doors: [buildDoor({ color: 'Nâu' })] })).orders;
     expect(renderOrderText(orders, 'aluminum', 'vi')).toContain(
       '- F100 · Frame · Nâu: 2 cây 6000 mm\nTổng 2 cây · 12,0 kg',
+    );
+  });
+
+  test('keeps the length of bars that were cut before the stock length changed', async () => {
+    const { orders } = await buildInputs({
+      doors: [buildDoor({ qty: 2, parts: [buildCutPart({ partName: 'Jamb', lengthMm: 2990 })] })],
+      catalog: buildCatalog({ profiles: [buildProfile({ stockLengthMm: 5800 })] }),
+      cutPlans: [buildCutPlan()],
+      cutMarks: [{ planId: 'plan-1', barIndex: 0, isCut: true }],
+    });
+    expect(renderOrderText(orders.orders, 'aluminum', 'vi')).toContain(
+      '1 cây 6000 mm\n- F100 · Frame: 2 cây 5800 mm\nTổng 3 cây · 17,6 kg',
     );
   });
 

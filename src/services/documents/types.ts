@@ -60,7 +60,7 @@ export interface CuttingTable {
   name: string;
   color: string;
   stock: StockSettings;
-  barCount: number;
+  barCountsByLengthMm: ReadonlyMap<number, number>;
   yieldPct: number;
   offcutMm: number;
   /** Null without the profile's kg/m. */

@@ -1,5 +1,5 @@
 export type { AccessoryMaterial } from './accessories';
 export type { GlassMaterial, PaneMaterial } from './glass';
-export type { ProfileMaterial } from './profiles';
+export { calculateWeightKg, type ProfileMaterial } from './profiles';
 export { calculatePurchaseCost, calculateTotalPurchaseCost } from './purchaseCost';
 export { type Materials, summarizeMaterials } from './summarizeMaterials';

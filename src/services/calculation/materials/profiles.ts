@@ -22,7 +22,7 @@ export interface ProfileMaterial {
 
 const WEIGHT_FRACTION_DIGITS = 6;
 
-function calculateWeightKg({ kgPerM }: ProfileSnapshot, lengthMm: number): number | null {
+export function calculateWeightKg({ kgPerM }: ProfileSnapshot, lengthMm: number): number | null {
   if (kgPerM === null) return null;
   return roundHalfUp(toFraction(kgPerM).mul(lengthMm).div(1000), WEIGHT_FRACTION_DIGITS);
 }

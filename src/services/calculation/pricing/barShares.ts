@@ -1,4 +1,4 @@
-import { Fraction } from '../../../utils';
+import { Fraction, yieldToEventLoop } from '../../../utils';
 import type { ProfileSnapshot } from '../../api/records';
 import type { PieceGroup } from '../cutting';
 import { getCutColor, optimizeCutsCached, type StockSettings } from '../planning';
@@ -86,6 +86,7 @@ export async function planBarUsages(demands: BarDemands, signal?: AbortSignal): 
     const { patterns } = await optimizeCutsCached(demand.pieces, demand.stock, { signal });
     const barCount = patterns.reduce((sum, pattern) => sum + pattern.barCount, 0);
     barUsages.set(key, { barCount, usedLengthMm: getUsedLengthMm(demand) });
+    await yieldToEventLoop();
   }
   return barUsages;
 }

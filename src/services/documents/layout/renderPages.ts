@@ -5,10 +5,12 @@ import { paginate } from './paginate';
 import { PAGE_HEIGHT_PX, PAGE_WIDTH_PX, STYLE_SHEET } from './styles';
 import type { Table } from './table';
 
+const LONGEST_PAGE_LABEL = '9999/9999';
+
 /** A part of a document that starts on a new page. */
 export interface Section {
-  /** Its height must not depend on `pageLabel`. */
-  createHeader: (pageLabel: string) => Box;
+  /** No header may be taller than that of the section's first page. */
+  createHeader: (page: { label: string; isFirst: boolean }) => Box;
   /** Starts each of the section's pages after the first. */
   continuation?: Box;
   /** `pageHeightPx` is the height of a page below the header. */
@@ -16,7 +18,8 @@ export interface Section {
 }
 
 function paginateSection(section: Section): Html[][] {
-  const pageHeightPx = PAGE_HEIGHT_PX - section.createHeader('')(PAGE_WIDTH_PX).heightPx;
+  const header = section.createHeader({ label: LONGEST_PAGE_LABEL, isFirst: true });
+  const pageHeightPx = PAGE_HEIGHT_PX - header(PAGE_WIDTH_PX).heightPx;
   const items = section
     .createItems(pageHeightPx)
     .map((item) => (typeof item === 'function' ? item(PAGE_WIDTH_PX) : item));
@@ -31,10 +34,12 @@ export function renderPages(input: {
   sections: readonly Section[];
 }): string {
   const pages = input.sections.flatMap((section) =>
-    paginateSection(section).map((body) => ({ section, body })),
+    paginateSection(section).map((body, index) => ({ section, body, isFirst: index === 0 })),
   );
-  const pageElements = pages.map(({ section, body }, pageIndex) => {
-    const header = section.createHeader(`${pageIndex + 1}/${pages.length}`)(PAGE_WIDTH_PX);
+  const pageElements = pages.map(({ section, body, isFirst }, pageIndex) => {
+    const header = section.createHeader({ label: `${pageIndex + 1}/${pages.length}`, isFirst })(
+      PAGE_WIDTH_PX,
+    );
     return renderElement('section', '', joinHtml([header.html, ...body]));
   });
   return `<!DOCTYPE html>

@@ -6,7 +6,7 @@ export const exporting: typeof vietnamese = {
   kinds: {
     full: {
       reader: 'For the owner',
-      contents: 'Drawing sheets, cutting table and quote',
+      contents: 'Drawings, cutting table and quote',
       omits: 'No cost or margin',
     },
     quote: {
@@ -16,12 +16,12 @@ export const exporting: typeof vietnamese = {
     },
     production: {
       reader: 'For the cutter',
-      contents: 'Drawing sheets, cutting table and glass list',
+      contents: 'Drawings, cutting table and glass list',
       omits: 'No money',
     },
     orders: {
       reader: 'For suppliers',
-      contents: 'Bars, glass and accessories, an order for each',
+      contents: 'Bars, glass and accessories',
       omits: 'No money or client details',
     },
   },
