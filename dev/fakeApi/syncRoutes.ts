@@ -1,5 +1,5 @@
 import { getProjectId } from '../../src/services/api/kinds';
-import type { SyncPage } from '../../src/services/sync/pull';
+import type { SyncPage } from '../../src/services/api/records';
 import type { FakeDatabase } from './FakeDatabase';
 import { groupRows, listRecords, type FakeWorkshop, type Row } from './FakeWorkshop';
 import type { Routes } from './http';

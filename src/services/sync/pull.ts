@@ -6,6 +6,7 @@ import {
   type AnyRecord,
   type RecordKind,
 } from '../api/kinds';
+import type { SyncPage } from '../api/records';
 import type { paths } from '../api/schema';
 import { cacheCleared, changesPulled, projectCached } from '../store/cacheSlice';
 import { applyChange, createContentTables, type Change } from '../store/tables';
@@ -13,7 +14,6 @@ import type { CacheManager } from './cacheManager';
 import type { WorkspaceContext } from './context';
 
 type SyncQuery = paths['/sync']['get']['parameters']['query'];
-export type SyncPage = paths['/sync']['get']['responses'][200]['content']['application/json'];
 
 export function toChange(kind: RecordKind, record: AnyRecord): Change {
   const { id, revision } = record;
