@@ -10,5 +10,5 @@ export {
 } from './productionInputs';
 export { buildQuoteRevision } from './quoteRevision';
 export { listQuoteTotalRows } from './quoteTotalRows';
-export { renderDocument, type RenderedDocument } from './renderDocument';
+export { renderDocument } from './renderDocument';
 export type { DocumentInput, QuoteInput } from './types';

@@ -1,12 +1,12 @@
-export { calculatePrice, calculateVat, multiplyAmount, sumAmounts } from './amounts';
+export { calculatePrice, calculateVat, sumAmounts } from './amounts';
 export { type BarUsages, collectBarDemands, planBarUsages } from './barShares';
-export { getBilledAreaM2, getLineAreaM2, getOverridePrice } from './billedArea';
+export { getBilledAreaM2, getLineAreaM2 } from './billedArea';
 export { isMissingFromCatalog } from './missingPrices';
 export { calculateSetPrice, estimateDoorPrice } from './priceDoor';
 export { priceDoors, priceLine, sumLines } from './priceDoors';
 export { calculateBarCost } from './profilePrice';
 export { calculateMarkupPct, calculateProfit, calculateProfitAfterPurchase } from './profit';
-export { calculateProjectTotals, type ProjectTerms, type ProjectTotals } from './totals';
+export { calculateProjectTotals, type ProjectTotals } from './totals';
 export type {
   CostComponents,
   DoorPricing,
