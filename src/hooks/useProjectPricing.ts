@@ -1,4 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
@@ -6,13 +5,15 @@ import type { Door } from '../services/api/records';
 import {
   type BarUsages,
   calculateProjectTotals,
-  collectBarDemands,
   planBarUsages,
   type PricedDoors,
-  priceLine,
   type ProjectTotals,
-  sumLines,
 } from '../services/calculation/pricing';
+import {
+  getBarDemands,
+  getProjectPricing,
+  NO_BAR_USAGES,
+} from '../services/projects/projectPricing';
 import { useEdits } from './useEdits';
 import { useProjectContents } from './useProjectContents';
 import { useProject } from './useProjects';
@@ -23,22 +24,6 @@ export interface ProjectPricing {
   /** Null while a price is missing or an amount is over the limit. */
   totals: ProjectTotals | null;
 }
-
-const NO_BAR_USAGES: BarUsages = new Map();
-
-// Memoized on the store's objects: all mounted screens share one computation, and saving a door
-// prices only that door again.
-
-const getBarDemands = weakMapMemoize((doors: readonly Door[]) => {
-  const demands = collectBarDemands(doors);
-  return { demands, demandsKey: JSON.stringify([...demands]) };
-});
-
-const getLine = weakMapMemoize(priceLine<Door>);
-
-const getPricing = weakMapMemoize((doors: readonly Door[], marginPct: number, usages: BarUsages) =>
-  sumLines(doors.map((door) => getLine(door, marginPct, usages))),
-);
 
 /** Returns undefined during a search, which runs only when pieces priced per bar have changed. */
 function useBarUsages(doors: readonly Door[]): BarUsages | undefined {
@@ -67,7 +52,7 @@ export function useProjectPricing(projectId: string): ProjectPricing | null {
   const barUsages = useBarUsages(doors);
   const pricing =
     project && barUsages && status === 'ready'
-      ? getPricing(doors, project.marginPct, barUsages)
+      ? getProjectPricing(doors, project.marginPct, barUsages)
       : null;
 
   useEffect(() => {

@@ -1,7 +1,12 @@
 import { Fraction, yieldToEventLoop } from '../../../utils';
 import type { ProfileSnapshot } from '../../api/records';
 import type { PieceGroup } from '../cutting';
-import { getCutColor, optimizeCutsCached, type StockSettings } from '../planning';
+import {
+  getCutColor,
+  getUsableLengthMm,
+  optimizeCutsCached,
+  type StockSettings,
+} from '../planning';
 import type { PriceableDoor } from './types';
 
 /** The bars that a whole project takes of one profile and color, oversize pieces aside. */
@@ -25,10 +30,6 @@ export type BarDemands = ReadonlyMap<string, BarDemand>;
 
 function getStock({ snapshot }: PriceableDoor, { stockLengthMm }: ProfileSnapshot): StockSettings {
   return { stockLengthMm, kerfMm: snapshot.kerfMm, endTrimMm: snapshot.endTrimMm };
-}
-
-function getUsableLengthMm({ stockLengthMm, endTrimMm }: StockSettings): number {
-  return Math.max(stockLengthMm - endTrimMm, 1);
 }
 
 /**
@@ -64,7 +65,7 @@ function getUsedLengthMm({ pieces, stock }: BarDemand): number {
   return pieces.reduce((sum, piece) => sum + (piece.lengthMm + stock.kerfMm) * piece.pieceCount, 0);
 }
 
-function listProfilesPricedPerBar(door: PriceableDoor): ProfileSnapshot[] {
+export function listProfilesPricedPerBar(door: PriceableDoor): ProfileSnapshot[] {
   return door.snapshot.profiles.filter((profile) => profile.priceMode === 'perBar');
 }
 

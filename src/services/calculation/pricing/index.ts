@@ -1,5 +1,10 @@
 export { calculatePrice, calculateVat, sumAmounts } from './amounts';
-export { type BarUsages, collectBarDemands, planBarUsages } from './barShares';
+export {
+  type BarUsages,
+  collectBarDemands,
+  listProfilesPricedPerBar,
+  planBarUsages,
+} from './barShares';
 export { getBilledAreaM2, getLineAreaM2 } from './billedArea';
 export { isMissingFromCatalog } from './missingPrices';
 export { calculateSetPrice, estimateDoorPrice } from './priceDoor';
