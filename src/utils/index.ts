@@ -3,5 +3,11 @@ export { formatAmountInWords } from './formatAmountInWords';
 export * from './formatMeasures';
 export { formatDecimal, formatInteger, formatMoney, formatPlainDecimal } from './formatNumber';
 export { normalizeSearchText } from './normalizeSearchText';
-export { parseDecimal, parseLengthMm, parseMoney, parseWholeNumber } from './parseNumber';
+export {
+  hasThousandsGrouping,
+  parseDecimal,
+  parseLengthMm,
+  parseMoney,
+  parseWholeNumber,
+} from './parseNumber';
 export { yieldToEventLoop } from './yieldToEventLoop';

@@ -49,12 +49,27 @@ describe('parseLengthMm', () => {
   });
 });
 
+describe('pasted text', () => {
+  it('may hold full-width digits and separators', () => {
+    expect(parseLengthMm('１．２００ ｍｍ')).toBe(1200);
+  });
+
+  it('may hold invisible direction marks', () => {
+    expect(parseMoney('\u202a85.000 ₫\u202c')).toBe(85_000);
+  });
+
+  it('never has a superscript read as a digit', () => {
+    expect(parseLengthMm('120²')).toBeNull();
+  });
+});
+
 describe('parseDecimal', () => {
   it.each([
     ['1,257', 1.257],
     ['1.257', 1.257],
     [',5', 0.5],
     ['8 %', 8],
+    ['3,6 m²', 3.6],
     ['−2,5', -2.5],
     ['-0', 0],
   ])('reads "%s" as %d', (text, expected) => {

@@ -41,7 +41,7 @@ export function AccessorySetSheet({
     name: record.name,
     items: record.items.map(({ accessoryId, quantity }) => ({
       accessoryId,
-      quantity: formatFieldNumber('decimal', quantity, language),
+      quantity: formatFieldNumber('measure', quantity, language),
     })),
   });
   const { fields: items, append, remove } = useFieldArray({ control: form.control, name: 'items' });
@@ -64,7 +64,7 @@ export function AccessorySetSheet({
               key={id}
               form={form}
               name={`items.${index}.quantity`}
-              kind="decimal"
+              kind="measure"
               label={name}
               aria-label={t('catalog.accessorySet.quantityOf', { name })}
               suffix={accessories[accessoryId]?.unit}

@@ -27,7 +27,7 @@ export function ConstantSheet({ draft, onClose }: DraftSheetProps<ConstantDraft>
   const form = useZodForm(createConstantSchema(takenNames), {
     name: item.name,
     label: item.label,
-    value: formatFieldNumber('decimal', item.value, language),
+    value: formatFieldNumber('measure', item.value, language),
   });
 
   const saveConstant = form.handleSubmit(async (values) => {
@@ -67,7 +67,7 @@ export function ConstantSheet({ draft, onClose }: DraftSheetProps<ConstantDraft>
       <FormNumberField
         form={form}
         name="value"
-        kind="decimal"
+        kind="measure"
         isSigned
         size="large"
         label={t('catalog.constant.value')}

@@ -6,6 +6,7 @@ import { formatFieldNumber, parseFieldNumber, type NumberKind } from '../../serv
 import { TextField, type TextFieldProps } from './TextField';
 
 const SUFFIXES: Partial<Record<NumberKind, string>> = { money: '₫', percent: '%' };
+const FRACTIONAL_KINDS: NumberKind[] = ['decimal', 'measure', 'percent'];
 // Only Android's numeric keypad has a minus sign.
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
@@ -26,8 +27,7 @@ export function NumberField({
 }: NumberFieldProps): ReactElement {
   const language = useLanguage();
   const { value, onChangeText } = fieldProps;
-  const unsignedKeyboardType =
-    kind === 'decimal' || kind === 'percent' ? 'decimal-pad' : 'number-pad';
+  const unsignedKeyboardType = FRACTIONAL_KINDS.includes(kind) ? 'decimal-pad' : 'number-pad';
 
   function formatText(): void {
     const parsedValue = parseFieldNumber(kind, value);

@@ -1,13 +1,26 @@
 import { buildModel } from '../../../dev/testing/factories';
 import { modelSchema, toModelFormValues } from './modelForm';
-import { createColorSchema, createFormulaNameSchema } from './schemas';
+import {
+  accessorySetSchema,
+  createColorSchema,
+  createConstantSchema,
+  createFormulaNameSchema,
+} from './schemas';
 
-it.each(['w', 'GAP', 'min', 'measured', '2cánh', 'rộng', 'a b'])(
-  'refuses the formula name %j',
-  (name) => {
-    expect(createFormulaNameSchema(['gap']).safeParse(name).success).toBe(false);
-  },
-);
+it.each([
+  'w',
+  'GAP',
+  'min',
+  'measured',
+  'constructor',
+  'toString',
+  '__proto__',
+  '2cánh',
+  'rộng',
+  'a b',
+])('refuses the formula name %j', (name) => {
+  expect(createFormulaNameSchema(['gap']).safeParse(name).success).toBe(false);
+});
 
 it('accepts a new formula name', () => {
   expect(createFormulaNameSchema(['gap']).parse(' rong_canh2 ')).toBe('rong_canh2');
@@ -26,4 +39,14 @@ it('gives back an unedited model unchanged', () => {
 it('reports a maximum width below the minimum on the maximum', () => {
   const { error } = modelSchema.safeParse(toModelFormValues(buildModel({ minW: 900, maxW: 800 })));
   expect(error.issues.map(({ path }) => path)).toEqual([['maxW']]);
+});
+
+it('does not read a constant of 1.050 mm as 1.05', () => {
+  const constant = { name: 'lockHeight', label: 'Lock height', value: '1.050' };
+  expect(createConstantSchema([]).safeParse(constant).success).toBe(false);
+});
+
+it('does not read an accessory quantity of 1.000 as 1', () => {
+  const accessorySet = { name: 'Screws', items: [{ accessoryId: 'screw', quantity: '1.000' }] };
+  expect(accessorySetSchema.safeParse(accessorySet).success).toBe(false);
 });

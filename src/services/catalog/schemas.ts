@@ -8,6 +8,7 @@ import {
   createDecimalSchema,
   createFieldError,
   createLengthSchema,
+  createMeasureSchema,
   createMoneySchema,
   createPercentSchema,
   createTextSchema,
@@ -70,7 +71,7 @@ export const accessorySetSchema = z.object({
   name: nameSchema,
   items: z
     .array(
-      z.object({ accessoryId: z.string(), quantity: createDecimalSchema({ min: MIN_MEASURE }) }),
+      z.object({ accessoryId: z.string(), quantity: createMeasureSchema({ min: MIN_MEASURE }) }),
     )
     .min(1, createFieldError('catalog.accessorySet.itemsRequired')),
 });
@@ -94,7 +95,7 @@ export function createConstantSchema(
     name: createFormulaNameSchema(takenNames),
     label: nameSchema,
     value: allowBlank(
-      createDecimalSchema({ min: -MAX_CONSTANT_MAGNITUDE, max: MAX_CONSTANT_MAGNITUDE }),
+      createMeasureSchema({ min: -MAX_CONSTANT_MAGNITUDE, max: MAX_CONSTANT_MAGNITUDE }),
     ),
   });
 }

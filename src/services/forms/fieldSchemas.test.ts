@@ -6,6 +6,7 @@ import {
   createDecimalSchema,
   createEmailSchema,
   createLengthSchema,
+  createMeasureSchema,
   createMoneySchema,
   createPercentSchema,
   createTextSchema,
@@ -24,6 +25,7 @@ it.each([
   ['85.000 ₫', createMoneySchema(), 85_000],
   ['1.200', lengthSchema, 1200],
   ['1,257', createDecimalSchema(), 1.257],
+  ['0,125', createMeasureSchema(), 0.125],
   ['12,5%', createPercentSchema(), 12.5],
   [' An@Example.com ', createEmailSchema(), 'an@example.com'],
 ])('parses %j', (text, schema, expected) => {
@@ -37,6 +39,9 @@ it.each([
   ['85,5', createMoneySchema(), 'Enter a whole amount, such as 85,000'],
   ['1000000000000001', createMoneySchema(), 'Enter 0 to 1000000000000000'],
   ['1,2345', createDecimalSchema(), 'Use at most 3 decimal places'],
+  ['50.000', createPercentSchema({ max: 100 }), 'Unclear: type 50000 or 50'],
+  ['1.200', createMeasureSchema(), 'Unclear: type 1200 or 1.2'],
+  ['-1,125', createMeasureSchema({ min: -5000 }), 'Unclear: type -1125 or -1,1250'],
   ['-5', createPercentSchema(), 'Enter 0 to 1000'],
   ['abc', allowBlank(createMoneySchema()), 'Enter a whole amount, such as 85,000'],
   ['   ', createTextSchema({ isRequired: true }), 'Required'],
@@ -82,4 +87,8 @@ it('reads back every decimal that a field shows', () => {
     ),
     { seed: 1 },
   );
+});
+
+it('reads back a measure whose three decimals look like thousands', () => {
+  expect(createMeasureSchema().parse(formatFieldNumber('measure', 1.125, 'vi'))).toBe(1.125);
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { toFraction } from '../../utils';
+import { hasThousandsGrouping, parseDecimal, toFraction } from '../../utils';
 import {
   MAX_AMOUNT_VND,
   MAX_MARKUP_PCT,
@@ -9,7 +9,7 @@ import {
   MAX_PERCENT_DECIMALS,
 } from '../limits';
 import { createFieldError } from './fieldError';
-import { parseFieldNumber, type NumberKind } from './numberKinds';
+import { formatFieldNumber, parseFieldNumber, type NumberKind } from './numberKinds';
 
 const MAX_MEASURE = 100_000;
 
@@ -28,15 +28,24 @@ function findNumberError(value: number, { min, max, maxDecimals = 0 }: NumberRul
     : null;
 }
 
+function createParseError(kind: NumberKind, text: string): string {
+  if (text.trim() === '') return createFieldError('common.validation.required');
+  const value = parseDecimal(text);
+  const isAmbiguous = (kind === 'measure' || kind === 'percent') && hasThousandsGrouping(text);
+  if (value === null || !isAmbiguous) {
+    return createFieldError(`common.validation.${kind === 'measure' ? 'decimal' : kind}`);
+  }
+  return createFieldError('common.validation.ambiguous', {
+    whole: String(Math.round(value * 1000)),
+    decimal: formatFieldNumber('measure', value, text.includes(',') ? 'vi' : 'en'),
+  });
+}
+
 function createNumberSchema(kind: NumberKind, rules: NumberRules): NumberSchema {
   return z.string().transform((text, context) => {
     const value = parseFieldNumber(kind, text);
     if (value === null) {
-      context.addIssue(
-        createFieldError(
-          text.trim() === '' ? 'common.validation.required' : `common.validation.${kind}`,
-        ),
-      );
+      context.addIssue(createParseError(kind, text));
       return z.NEVER;
     }
     const error = findNumberError(value, rules);
@@ -66,6 +75,13 @@ export function createDecimalSchema({
   maxDecimals = MAX_MEASURE_DECIMALS,
 }: Partial<NumberRules> = {}): NumberSchema {
   return createNumberSchema('decimal', { min, max, maxDecimals });
+}
+
+export function createMeasureSchema({
+  min = 0,
+  max = MAX_MEASURE,
+}: Partial<Range> = {}): NumberSchema {
+  return createNumberSchema('measure', { min, max, maxDecimals: MAX_MEASURE_DECIMALS });
 }
 
 export function createPercentSchema({

@@ -1,6 +1,7 @@
 import {
   formatInteger,
   formatPlainDecimal,
+  hasThousandsGrouping,
   parseDecimal,
   parseLengthMm,
   parseMoney,
@@ -8,14 +9,23 @@ import {
 } from '../../utils';
 import type { Language } from '../api/records';
 
-export type NumberKind = 'money' | 'length' | 'integer' | 'decimal' | 'percent';
+/**
+ * A `decimal` stays far below 1000, so its `1.257` is a fraction. A `measure` can pass 1000, and an
+ * amount can be typed into a `percent` by mistake, so both refuse `1.200` as ambiguous.
+ */
+export type NumberKind = 'money' | 'length' | 'integer' | 'decimal' | 'measure' | 'percent';
+
+function parseUnambiguousDecimal(text: string): number | null {
+  return hasThousandsGrouping(text) ? null : parseDecimal(text);
+}
 
 const PARSERS: Record<NumberKind, (text: string) => number | null> = {
   money: parseMoney,
   length: parseLengthMm,
   integer: parseWholeNumber,
   decimal: parseDecimal,
-  percent: parseDecimal,
+  measure: parseUnambiguousDecimal,
+  percent: parseUnambiguousDecimal,
 };
 
 export function parseFieldNumber(kind: NumberKind, text: string): number | null {
@@ -29,5 +39,7 @@ export function formatFieldNumber(
   language: Language,
 ): string {
   if (value === null) return '';
-  return kind === 'money' ? formatInteger(value, language) : formatPlainDecimal(value, language);
+  if (kind === 'money') return formatInteger(value, language);
+  const text = formatPlainDecimal(value, language);
+  return kind === 'measure' && hasThousandsGrouping(text) ? `${text}0` : text;
 }

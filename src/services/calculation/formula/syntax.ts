@@ -47,6 +47,7 @@ export function getChildNodes(node: FormulaNode): FormulaNode[] {
   }
 }
 
+/** Forms keep values in plain objects by name, so a name such as `constructor` cannot be used. */
 export function isValidFormulaName(name: string): boolean {
-  return /^[A-Za-z_]\w*$/.test(name);
+  return /^[A-Za-z_]\w*$/.test(name) && !(name in Object.prototype) && name !== 'prototype';
 }

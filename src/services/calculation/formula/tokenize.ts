@@ -1,3 +1,4 @@
+import { hasThousandsGrouping } from '../../../utils';
 import { FormulaError, type Span } from './FormulaError';
 
 export interface Token extends Span {
@@ -8,8 +9,6 @@ export interface Token extends Span {
 
 const TOKEN_PATTERN = /(\d[\d.,]*\d|\d)|([A-Za-z_]\w*)|(<=|>=|<>|!=|==|[-+*/()<>=;−–×÷≤≥≠])|\S/g;
 const DECIMAL_PATTERN = /^\d+(?:[.,]\d+)?$/;
-/** `1.200` is 1200 to a Vietnamese reader and 1.2 to an English one. */
-const THOUSANDS_PATTERN = /^[1-9]\d{0,2}(?:[.,]\d{3})+$/;
 const CANONICAL_SYMBOLS: Readonly<Record<string, string>> = {
   '−': '-',
   '–': '-',
@@ -26,7 +25,7 @@ function readToken(match: RegExpExecArray): Token {
   const [text, number, name, symbol] = match;
   const span = { text, position: match.index };
   if (number) {
-    if (THOUSANDS_PATTERN.test(text)) throw new FormulaError('ambiguousNumber', span);
+    if (hasThousandsGrouping(text)) throw new FormulaError('ambiguousNumber', span);
     if (!DECIMAL_PATTERN.test(text)) throw new FormulaError('invalidNumber', span);
     return { ...span, kind: 'number', value: text.replace(',', '.') };
   }
