@@ -1,4 +1,5 @@
 import type { DoorInput, DoorSpec } from '../api/records';
+import { releaseKeptLengths } from '../calculation/door';
 import { getNextLabel } from './suggestLabel';
 
 /** The `sortIndex` that lists a door after all of `doors`. */
@@ -6,10 +7,10 @@ export function getNextDoorSortIndex(doors: readonly Pick<DoorSpec, 'sortIndex'>
   return doors.reduce((maximum, { sortIndex }) => Math.max(maximum, sortIndex), -1) + 1;
 }
 
-/** The copy has the original's lengths, also when they are stale or kept. */
+/** The copy has the original's lengths, and is stale if the formulas now give others. */
 export function copyDoor(door: DoorInput, id: string, doors: readonly DoorSpec[]): DoorInput {
   return {
-    ...door,
+    ...releaseKeptLengths(door),
     id,
     label: getNextLabel(door.label, doors),
     sortIndex: getNextDoorSortIndex(doors),

@@ -1,11 +1,11 @@
-import { buildDoor, buildProject } from '../../../dev/testing/factories';
+import { buildDoor, buildProject, buildSnapshot } from '../../../dev/testing/factories';
 import { duplicateProject } from './duplicateProject';
 
-function duplicate(projectOverrides = {}) {
+function duplicate(projectOverrides = {}, doorOverrides = {}) {
   let idCount = 0;
   return duplicateProject({
     project: buildProject(projectOverrides),
-    doors: [buildDoor({ label: 'D7', widthMm: 1234 })],
+    doors: [buildDoor({ label: 'D7', widthMm: 1234, ...doorOverrides })],
     name: 'Copy',
     createId: () => `id-${++idCount}`,
   });
@@ -25,4 +25,9 @@ it('leaves the agreed total with the original', () => {
   expect(
     duplicate({ discount: { mode: 'agreedTotal', value: 20_000_000 } }).project.discount,
   ).toBeNull();
+});
+
+it('does not pass the choice to keep old lengths on to the new job', () => {
+  const snapshot = buildSnapshot({ keptFormulaDigest: 'new-formulas' });
+  expect(duplicate({}, { snapshot }).doors[0].snapshot.keptFormulaDigest).toBeNull();
 });

@@ -1,4 +1,5 @@
 import type { DoorInput, ProjectInput } from '../api/records';
+import { releaseKeptLengths } from '../calculation/door';
 
 /** Returns a draft copy. The discount was agreed for the original job, so the copy has none. */
 export function duplicateProject(input: {
@@ -11,6 +12,6 @@ export function duplicateProject(input: {
   const projectId = createId();
   return {
     project: { ...project, id: projectId, name, status: 'draft', discount: null },
-    doors: doors.map((door) => ({ ...door, id: createId(), projectId })),
+    doors: doors.map((door) => ({ ...releaseKeptLengths(door), id: createId(), projectId })),
   };
 }

@@ -11,6 +11,7 @@ export { getModelElevation, getTypicalSize } from './elevation';
 export { evaluateModel, type ModelOutcome } from './evaluateModel';
 export { evaluateLength, type FormulaOutcome, type RuleOutcome } from './evaluateRule';
 export { findStaleDoors, type StaleDoor } from './findStaleDoors';
+export { getGlassLabel } from './getGlassLabel';
 export {
   BUILT_IN_NAMES,
   createModelScope,
@@ -19,7 +20,7 @@ export {
   type ModelAtSize,
   type ModelFormulas,
 } from './modelScope';
-export { repriceDoor } from './repriceDoor';
+export { releaseKeptLengths, repriceDoor } from './repriceDoor';
 export { findSizeChanges, type SizeChange } from './sizeChanges';
 export type {
   CalculatedDoor,

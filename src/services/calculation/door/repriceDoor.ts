@@ -47,3 +47,8 @@ export function repriceDoor({ door, spec = door, catalog, workshop }: RepriceInp
     },
   };
 }
+
+/** Makes kept lengths stale again. They were kept for one door's cut pieces, not for its copies. */
+export function releaseKeptLengths<T extends DoorResult>(door: T): T {
+  return { ...door, snapshot: { ...door.snapshot, keptFormulaDigest: null } };
+}
