@@ -1,4 +1,5 @@
 import type { DoorInput } from '../../api/records';
+import { getGlassLabel } from '../door';
 
 /** The panes of one size that one door line needs, over all its sets. */
 export interface PaneMaterial {
@@ -10,10 +11,8 @@ export interface PaneMaterial {
 }
 
 export interface GlassMaterial {
-  /** Null, like `name`, for the panes of doors without a glass type. */
-  glassTypeId: string | null;
+  /** Includes the thickness. Null for the panes of doors without a glass type. */
   name: string | null;
-  thicknessMm: number | null;
   areaMm2: number;
   paneCount: number;
   panes: PaneMaterial[];
@@ -21,25 +20,21 @@ export interface GlassMaterial {
 
 export type GlazedDoor = Pick<DoorInput, 'id' | 'label' | 'qty' | 'panes' | 'snapshot'>;
 
-function createGlassMaterial(door: GlazedDoor, glassTypeId: string | null): GlassMaterial {
+function findGlassLabel(door: GlazedDoor, glassTypeId: string | null): string | null {
   const glassType = door.snapshot.glassTypes.find(({ id }) => id === glassTypeId);
-  return {
-    glassTypeId,
-    name: glassType?.name ?? null,
-    thicknessMm: glassType?.thicknessMm ?? null,
-    areaMm2: 0,
-    paneCount: 0,
-    panes: [],
-  };
+  return glassType ? getGlassLabel(glassType) : null;
 }
 
+/** Sums by glass type and label, so that panes stored before a change of thickness stay apart. */
 export function summarizeGlass(doors: readonly GlazedDoor[]): GlassMaterial[] {
-  const materials = new Map<string | null, GlassMaterial>();
+  const materials = new Map<string, GlassMaterial>();
   const panesByKey = new Map<string, PaneMaterial>();
   for (const door of doors) {
     for (const { glassTypeId, widthMm, heightMm, count } of door.panes) {
-      const material = materials.get(glassTypeId) ?? createGlassMaterial(door, glassTypeId);
-      materials.set(glassTypeId, material);
+      const name = findGlassLabel(door, glassTypeId);
+      const materialKey = `${glassTypeId}/${name}`;
+      const material = materials.get(materialKey) ?? { name, areaMm2: 0, paneCount: 0, panes: [] };
+      materials.set(materialKey, material);
       const paneCount = count * door.qty;
       material.paneCount += paneCount;
       material.areaMm2 += widthMm * heightMm * paneCount;

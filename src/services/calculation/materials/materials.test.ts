@@ -91,6 +91,12 @@ describe('purchase cost', () => {
     expect(calculateTotalPurchaseCost(profiles, catalog)).toBe(1_180_000);
   });
 
+  test('includes the bars that an oversize piece needs', async () => {
+    const { profiles } = await summarizeDoors([buildDoorWithPieces('D1', [[6001, 1]])]);
+
+    expect(calculateTotalPurchaseCost(profiles, buildCatalog())).toBe(1_200_000);
+  });
+
   test('is null while a price is missing', async () => {
     const catalog = buildCatalog({ profiles: [buildProfile({ price: null })] });
     const { profiles } = await summarizeDoors([buildDoor()], catalog);
@@ -119,6 +125,17 @@ describe('glass', () => {
       { doorLabel: 'D1', paneCount: 4 },
       { doorLabel: 'D2', paneCount: 2 },
     ]);
+  });
+
+  test('doors calculated before and after a change of thickness stay apart', async () => {
+    const glassTypes = [buildGlassType({ name: 'Tempered 10', thicknessMm: 10 })];
+
+    const { glass } = await summarizeDoors([
+      buildGlazedDoor({ id: 'a' }),
+      buildGlazedDoor({ id: 'b', snapshot: buildSnapshot({ glassTypes }) }),
+    ]);
+
+    expect(glass.map((material) => material.name)).toEqual(['Tempered 8', 'Tempered 10']);
   });
 
   test('panes without a glass type are listed apart', async () => {

@@ -1,6 +1,6 @@
 import { roundHalfUp, toFraction } from '../../../utils';
 import type { ProfileSnapshot } from '../../api/records';
-import type { CountedPiece, ProfilePlan } from '../planning';
+import { getUsableLengthMm, type CountedPiece, type ProfilePlan } from '../planning';
 
 export interface ProfileMaterial {
   key: string;
@@ -18,6 +18,8 @@ export interface ProfileMaterial {
   /** The weight of `barCount` whole bars. */
   barWeightKg: number | null;
   oversizePieces: CountedPiece[];
+  /** The whole bars that the length of the oversize pieces amounts to. They are only costed. */
+  oversizeBarCount: number;
 }
 
 const WEIGHT_FRACTION_DIGITS = 6;
@@ -33,6 +35,14 @@ function countBarsByLength({ stock, barGroups }: ProfilePlan): Map<number, numbe
     barCounts.set(stockLengthMm, (barCounts.get(stockLengthMm) ?? 0) + bars.length);
   }
   return barCounts.size > 0 ? barCounts : new Map([[stock.stockLengthMm, 0]]);
+}
+
+function countOversizeBars({ stock, oversizePieces }: ProfilePlan): number {
+  return oversizePieces.reduce(
+    (count, piece) =>
+      count + Math.ceil(piece.lengthMm / getUsableLengthMm(stock)) * piece.pieceCount,
+    0,
+  );
 }
 
 export function summarizeProfiles(plans: readonly ProfilePlan[]): ProfileMaterial[] {
@@ -62,6 +72,7 @@ export function summarizeProfiles(plans: readonly ProfilePlan[]): ProfileMateria
         barCountsByLengthMm,
         barWeightKg,
         oversizePieces,
+        oversizeBarCount: countOversizeBars(plan),
       },
     ];
   });

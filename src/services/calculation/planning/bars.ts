@@ -14,6 +14,11 @@ export function isSameStock(first: StockSettings, second: StockSettings): boolea
   );
 }
 
+/** At least 1, so that an end trim that takes the whole bar makes every piece oversize. */
+export function getUsableLengthMm({ stockLengthMm, endTrimMm }: StockSettings): number {
+  return Math.max(stockLengthMm - endTrimMm, 1);
+}
+
 function sumLengthsMm(pieces: readonly PlannedPiece[]): number {
   return pieces.reduce((sumMm, piece) => sumMm + piece.lengthMm, 0);
 }

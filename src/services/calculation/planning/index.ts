@@ -1,4 +1,10 @@
-export { createCutMarks, formatBarNumbers, getBarYieldPct, isBarCut } from './bars';
+export {
+  createCutMarks,
+  formatBarNumbers,
+  getBarYieldPct,
+  getUsableLengthMm,
+  isBarCut,
+} from './bars';
 export { getProfilePlans } from './getProfilePlans';
 export { getCutColor, getProfileColorKey, groupPieces } from './groupPieces';
 export { optimizeCutsCached } from './optimizeCutsCached';

@@ -5,6 +5,7 @@ import {
   optimizeCuts,
   type PieceGroup,
 } from '../cutting';
+import { getUsableLengthMm } from './bars';
 import type { StockSettings } from './types';
 
 /** Covers every profile and color of a few projects. */
@@ -20,8 +21,7 @@ function createCuttingProblem(pieces: readonly PieceGroup[], stock: StockSetting
     countsByLength.set(lengthMm, (countsByLength.get(lengthMm) ?? 0) + pieceCount);
   }
   return {
-    // An end trim that takes the whole bar makes every piece oversize.
-    stockLengthMm: Math.max(stock.stockLengthMm - stock.endTrimMm, 1),
+    stockLengthMm: getUsableLengthMm(stock),
     kerfMm: stock.kerfMm,
     pieces: Array.from(countsByLength, ([lengthMm, pieceCount]) => ({ lengthMm, pieceCount })).sort(
       (first, second) => second.lengthMm - first.lengthMm,

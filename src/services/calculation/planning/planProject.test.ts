@@ -33,6 +33,15 @@ test('plans a 1200 × 2000 frame on two bars, the first with an offcut of 785', 
   ]);
 });
 
+test.each([
+  [1995, [0]],
+  [2000, [1990, 3995]],
+])('leaves 3 × %d the offcuts %j', async (lengthMm, expectedOffcutsMm) => {
+  const [plan] = await planDoors([buildDoorWithPieces('D1', [[lengthMm, 3]])]);
+
+  expect(plan.barGroups.map((group) => group.offcutMm)).toEqual(expectedOffcutsMm);
+});
+
 test('gives the yield as the pieces over the stock', async () => {
   const [plan] = await planDoors([buildDoor()]);
 
