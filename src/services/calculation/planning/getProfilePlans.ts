@@ -5,14 +5,17 @@ import { compareText } from './pieces';
 import type { MarkedIndexes } from './readStoredBars';
 import type { PlannableDoor, PlanningSource, ProfilePlan } from './types';
 
-/** What stays the same while bars are marked, so that a mark re-reads only its own profile. */
+/** What stays the same while the cuts do, so that a mark re-reads only its own profile. */
 interface DoorsCache {
+  /** Each door's `getCutsKey`, in order. */
+  cutsKeys: string[];
   demands: DoorDemand[];
   labelPiece: ProfileSource['labelPiece'];
   plansByKey: Map<string, { inputsKey: string; plan: ProfilePlan }>;
 }
 
-const cachesByDoors = new WeakMap<readonly PlannableDoor[], DoorsCache>();
+const cutsKeysByDoor = new WeakMap<PlannableDoor, string>();
+let lastCache: DoorsCache | null = null;
 
 function indexMarks(cutMarks: readonly CutMarkInput[]): MarkedIndexes {
   const indexes = new Map<string, Set<number>>();
@@ -39,14 +42,29 @@ function createPieceLabeller(doors: readonly PlannableDoor[]): ProfileSource['la
   };
 }
 
+/** A new selling price or revision replaces a door's object, and leaves this key as it is. */
+function getCutsKey(door: PlannableDoor): string {
+  const { id, label, qty, color, parts, snapshot } = door;
+  const key =
+    cutsKeysByDoor.get(door) ?? JSON.stringify([id, label, qty, color, parts, snapshot.profiles]);
+  cutsKeysByDoor.set(door, key);
+  return key;
+}
+
 function getDoorsCache(doors: readonly PlannableDoor[]): DoorsCache {
-  const cache = cachesByDoors.get(doors) ?? {
-    demands: groupPieces(doors),
-    labelPiece: createPieceLabeller(doors),
-    plansByKey: new Map(),
-  };
-  cachesByDoors.set(doors, cache);
-  return cache;
+  const cutsKeys = doors.map(getCutsKey);
+  if (
+    lastCache?.cutsKeys.length !== cutsKeys.length ||
+    lastCache.cutsKeys.some((key, index) => key !== cutsKeys[index])
+  ) {
+    lastCache = {
+      cutsKeys,
+      demands: groupPieces(doors),
+      labelPiece: createPieceLabeller(doors),
+      plansByKey: new Map(),
+    };
+  }
+  return lastCache;
 }
 
 function getCachedProfilePlan(cache: DoorsCache, source: ProfileSource): ProfilePlan {

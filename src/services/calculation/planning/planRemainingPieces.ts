@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../../utils';
 import type { CutPlanInput } from '../../api/records';
 import type { CuttingOptions } from '../cutting';
 import { assignPieces } from './assignPieces';
@@ -65,6 +66,8 @@ export async function planRemainingPieces(
 ): Promise<CutPlanInput[]> {
   const records: CutPlanInput[] = [];
   for (const [index, plan] of plans.entries()) {
+    // A short search does not yield by itself.
+    if (index > 0) await yieldToEventLoop();
     const onProgress = (fraction: number): void =>
       options.onProgress?.((index + fraction) / plans.length);
     records.push(...(await planProfile(plan, { ...options, onProgress })));
