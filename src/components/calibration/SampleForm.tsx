@@ -57,7 +57,9 @@ export function SampleForm(props: { system: ProfileSystem; model: DoorModelInput
   const measurementsMm = parseMeasurementsMm(texts.measurements);
   const calibration =
     size && calibrateSystem({ records, model, size, measurementsMm, omittedConstants });
-  const fieldNames = constants
+  const missingConstants = constants.filter(({ value }) => value === null);
+  const knownConstants = constants.filter(({ value }) => value !== null);
+  const fieldNames = [...missingConstants, ...knownConstants]
     .filter((constant) => !omittedConstants.includes(constant))
     .map(getMeasurementFieldName);
 
@@ -89,10 +91,27 @@ export function SampleForm(props: { system: ProfileSystem; model: DoorModelInput
     leaveForm();
   }
 
+  function renderField(constant: MeasurableConstant): ReactElement {
+    return (
+      <MeasurementField
+        key={constant.name}
+        form={form}
+        constant={constant}
+        measurement={calibration?.measurements.find(
+          (measurement) => measurement.constant.name === constant.name,
+        )}
+        next={fieldNames[fieldNames.indexOf(getMeasurementFieldName(constant)) + 1]}
+        isOmitted={omittedConstants.includes(constant)}
+        onToggleOmitted={
+          omittableConstants.includes(constant) ? () => toggleOmitted(constant) : undefined
+        }
+      />
+    );
+  }
+
   const hints = [
     t('calibration.measurements.longPointHint'),
     system.material === 'upvc' && t('calibration.measurements.weldHint'),
-    constants.some(({ value }) => value !== null) && t('calibration.measurements.adjustHint'),
   ];
   return (
     <Screen
@@ -116,24 +135,18 @@ export function SampleForm(props: { system: ProfileSystem; model: DoorModelInput
         hasDirection={findUsedNames(model, system).has('opensinward')}
         next={fieldNames[0]}
       />
-      <Section title={t('calibration.measurements.title')}>
-        <Note text={hints.filter(Boolean).join(' ')} />
-        {constants.map((constant) => (
-          <MeasurementField
-            key={constant.name}
-            form={form}
-            constant={constant}
-            measurement={calibration?.measurements.find(
-              (measurement) => measurement.constant.name === constant.name,
-            )}
-            next={fieldNames[fieldNames.indexOf(getMeasurementFieldName(constant)) + 1]}
-            isOmitted={omittedConstants.includes(constant)}
-            onToggleOmitted={
-              omittableConstants.includes(constant) ? () => toggleOmitted(constant) : undefined
-            }
-          />
-        ))}
-      </Section>
+      <Note text={hints.filter(Boolean).join(' ')} />
+      {missingConstants.length > 0 && (
+        <Section title={t('calibration.measurements.requiredTitle')}>
+          {missingConstants.map(renderField)}
+        </Section>
+      )}
+      {knownConstants.length > 0 && (
+        <Section title={t('calibration.measurements.optionalTitle')}>
+          <Note text={t('calibration.measurements.adjustHint')} />
+          {knownConstants.map(renderField)}
+        </Section>
+      )}
       {isReviewOpen && calibration && (
         <ReviewSheet
           records={records}

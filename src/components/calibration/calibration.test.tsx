@@ -70,6 +70,21 @@ test('asks for the measurement of a missing deduction', async () => {
   expect(await screen.findByText('This measurement is needed')).toBeOnTheScreen();
 });
 
+test('sets the needed measurements apart from the optional ones', async () => {
+  await openSample('pmi-45', 'swing-door-1');
+
+  const texts = await screen.findAllByText(/^Measurements|^Sash width|^Door sash height/, {
+    includeHiddenElements: true,
+  });
+
+  expect(texts.map(({ children }) => children[0])).toEqual([
+    'Measurements needed',
+    'Sash width, door of 1 leaf',
+    'Measurements to check',
+    'Door sash height',
+  ]);
+});
+
 test('removes a part that the system does not have', async () => {
   const { getModel } = await openSample('viet-phap-4400', 'casement-1');
 

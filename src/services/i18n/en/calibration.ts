@@ -22,7 +22,8 @@ export const calibration: typeof vietnamese = {
     inward: 'Inward',
   },
   measurements: {
-    title: 'Measured on the sample',
+    requiredTitle: 'Measurements needed',
+    optionalTitle: 'Measurements to check',
     longPointHint: 'Measure to the long points.',
     adjustHint: 'An empty field keeps the current deduction.',
     weldHint: 'Sash and frame sizes are the finished sizes, after welding.',

@@ -17,7 +17,8 @@ export const calibration = {
     inward: 'Mở trong',
   },
   measurements: {
-    title: 'Số đo trên cửa mẫu',
+    requiredTitle: 'Số đo cần có',
+    optionalTitle: 'Số đo để đối chiếu',
     longPointHint: 'Đo đến đầu nhọn của góc cắt.',
     adjustHint: 'Ô để trống sẽ giữ số trừ hiện tại.',
     weldHint: 'Rộng và cao của cánh, khung là kích thước sau khi hàn.',
