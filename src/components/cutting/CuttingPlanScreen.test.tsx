@@ -63,6 +63,18 @@ test('points to another color that has an oversize piece', async () => {
   expect(await findText('D2 · Rail 6001 mm ×1')).toBeOnTheScreen();
 });
 
+test('opens a plan from the list of all profiles', async () => {
+  const doors = ['White', 'Brown', 'Grey'].map((color, sortIndex) =>
+    buildDoorWithPieces(`D${sortIndex}`, [[3100, sortIndex + 1]], { color, sortIndex }),
+  );
+  await renderPlan({ doors });
+
+  await press('button', 'All profiles');
+  await press('radio', /Grey · 0 of 3 cut/);
+
+  expect(await findText('0 of 3 cut')).toBeOnTheScreen();
+});
+
 test('marks a bar as cut with a haptic', async () => {
   const playSuccessHaptic = jest.fn();
   await renderPlan({ doors: [buildDoor()] }, ({ services }) =>

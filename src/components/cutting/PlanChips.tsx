@@ -1,9 +1,14 @@
-import type { ReactElement } from 'react';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { ProfilePlan } from '../../services/calculation/planning';
-import { Chips } from '../ui';
-import { formatPlanLabel } from './labels';
+import { joinDetails } from '../../utils';
+import { Chips, IconButton, OptionSheet, Row, spacing } from '../ui';
+import { formatPlanLabel, formatProfileTitle } from './labels';
+
+const MAX_PLANS_WITHOUT_LIST = 2;
 
 interface PlanChipsProps {
   plans: ProfilePlan[];
@@ -11,13 +16,59 @@ interface PlanChipsProps {
   onChange: (planKey: string) => void;
 }
 
+function markIfCut(plan: ProfilePlan, label: string): string {
+  return plan.remainingPieces.length === 0 ? `✓ ${label}` : label;
+}
+
+/** A chip per profile and color, and a list of them all with their names and progress. */
 export function PlanChips({ plans, value, onChange }: PlanChipsProps): ReactElement {
   const { t } = useTranslation();
-  const options = plans.map((plan) => {
-    const label = formatPlanLabel(plan, plans, t);
-    return { value: plan.key, label: plan.remainingPieces.length === 0 ? `✓ ${label}` : label };
-  });
+  const [isListOpen, setIsListOpen] = useState(false);
+  const choiceProps = { label: t('cutting.profiles'), value, onChange };
+  const chips = (
+    <Chips
+      {...choiceProps}
+      options={plans.map((plan) => ({
+        value: plan.key,
+        label: markIfCut(plan, formatPlanLabel(plan, plans, t)),
+      }))}
+    />
+  );
+  if (plans.length <= MAX_PLANS_WITHOUT_LIST) return chips;
+
   return (
-    <Chips label={t('cutting.profiles')} options={options} value={value} onChange={onChange} />
+    <Row gap="none">
+      <View style={styles.chips}>{chips}</View>
+      <IconButton
+        icon={ListChecks}
+        label={t('cutting.allProfiles')}
+        color="primary"
+        onPress={() => setIsListOpen(true)}
+        style={styles.listButton}
+      />
+      {isListOpen && (
+        <OptionSheet
+          {...choiceProps}
+          options={plans.map((plan) => ({
+            value: plan.key,
+            label: markIfCut(plan, formatProfileTitle(plan.profile, t)),
+            description: joinDetails([
+              plan.color,
+              t('cutting.summary.cutProgress', {
+                cutCount: plan.cutBarCount,
+                barCount: plan.barCount,
+              }),
+            ]),
+          }))}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Chips extend past their parent by the screen padding.
+  chips: { flex: 1, marginRight: spacing.lg },
+  listButton: { marginVertical: -6, marginRight: -spacing.md },
+});

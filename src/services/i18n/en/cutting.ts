@@ -8,6 +8,7 @@ export const cutting: typeof vietnamese = {
   rerunUnchanged: 'No plan with fewer bars was found. This one stands.',
   sendToCutter: 'Send to the cutter',
   profiles: 'Profile and color',
+  allProfiles: 'All profiles',
   deletedProfile: 'Deleted profile',
   show: 'Show',
   empty: {

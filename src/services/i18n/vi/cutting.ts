@@ -6,6 +6,7 @@ export const cutting = {
   rerunUnchanged: 'Không tìm được cách xếp ít cây hơn. Sơ đồ giữ nguyên.',
   sendToCutter: 'Gửi cho thợ cắt',
   profiles: 'Thanh và màu',
+  allProfiles: 'Tất cả các thanh',
   deletedProfile: 'Thanh đã xóa',
   show: 'Xem',
   empty: {
