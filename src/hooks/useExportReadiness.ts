@@ -33,6 +33,7 @@ export function useExportReadiness(project: Project, kind: DocumentKind): Export
   const { status, progress, error, retry, plans, materials } = useMaterials(project.id);
   if (!prices || !staleDoors) return { status: 'checking' };
 
+  const doors = prices.pricing.lines.map(({ door }) => door);
   const doorLabels = staleDoors
     .filter((stale) => stale.hasStaleLengths)
     .map(({ door }) => door.label);
@@ -44,6 +45,6 @@ export function useExportReadiness(project: Project, kind: DocumentKind): Export
     status: 'ready',
     source: { project, plans, ...prices },
     stalePriceCount: hasQuote(kind) ? staleDoors.length : 0,
-    orderKinds: materials ? listOrderKinds(buildOrderItems(materials)) : [],
+    orderKinds: materials ? listOrderKinds(buildOrderItems(materials, doors)) : [],
   };
 }

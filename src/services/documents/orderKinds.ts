@@ -14,6 +14,17 @@ export function listOrderKinds({ bars, glass, accessories }: OrderItems): OrderK
   return ORDER_KINDS.filter((kind) => items[kind].length > 0);
 }
 
+/** Returns the bars to buy, with each system's together. */
+export function groupBarsBySystem(
+  bars: readonly BarOrder[],
+): { systemName: string; bars: BarOrder[] }[] {
+  const neededBars = bars.filter(({ barCount }) => barCount > 0);
+  return Array.from(new Set(neededBars.map((bar) => bar.systemName)), (systemName) => ({
+    systemName,
+    bars: neededBars.filter((bar) => bar.systemName === systemName),
+  }));
+}
+
 /** Leaves the weight out unless every profile has one. */
 export function describeBarTotal(bars: readonly BarOrder[], { t, language }: Locale): string {
   const count = bars.reduce((sum, bar) => sum + bar.barCount, 0);

@@ -1,6 +1,6 @@
 import { formatDecimal, formatPlainDecimal } from '../../utils';
 import type { AccessoryMaterial } from '../calculation/materials';
-import { createCheckColumn } from './columns';
+import { createCheckColumn, createTableHeading } from './columns';
 import { layOutGlassTable } from './glassTables';
 import {
   type Box,
@@ -16,16 +16,18 @@ import type { Locale } from './locale';
 import {
   describeBarTotal,
   describeOversizePieces,
+  groupBarsBySystem,
   listOrderKinds,
   type OrderKind,
 } from './orderKinds';
 import { createPageHeader } from './pageHeader';
 import type { BarOrder, OrdersInput } from './types';
 
-function createBarItems(bars: readonly BarOrder[], locale: Locale): (Box | Table)[] {
+function layOutBars(systemName: string, bars: readonly BarOrder[], locale: Locale): Table {
   const { t, language } = locale;
-  const table = layOutTable({
-    rows: bars.filter((bar) => bar.barCount > 0),
+  return layOutTable({
+    heading: createTableHeading(systemName),
+    rows: bars,
     columns: [
       { title: t('documents.code'), widthPx: 120, style: 'strong', getCell: (bar) => bar.code },
       { title: t('documents.orders.profile'), getCell: (bar) => bar.name },
@@ -53,11 +55,14 @@ function createBarItems(bars: readonly BarOrder[], locale: Locale): (Box | Table
       createCheckColumn(locale),
     ],
   });
+}
+
+function createBarItems(bars: readonly BarOrder[], locale: Locale): (Box | Table)[] {
   const total = createColumns([
     { content: createText(describeBarTotal(bars, locale), 'heading'), align: 'right' },
   ]);
   return [
-    table,
+    ...groupBarsBySystem(bars).map((group) => layOutBars(group.systemName, group.bars, locale)),
     createStack([createSpacer(8), total, createSpacer(8)]),
     ...describeOversizePieces(bars, locale).map((text) => createText(text, 'danger')),
   ];

@@ -3,7 +3,12 @@ import { formatSize, joinDetails } from '../../utils/formatMeasures';
 import type { Language } from '../api/records';
 import { describeGlassTotal, getGlassTitle, sortPanes } from './glassTables';
 import { createLocale, formatTimestamp, type Locale } from './locale';
-import { describeBarTotal, describeOversizePieces, type OrderKind } from './orderKinds';
+import {
+  describeBarTotal,
+  describeOversizePieces,
+  groupBarsBySystem,
+  type OrderKind,
+} from './orderKinds';
 import type { OrdersInput } from './types';
 
 function listOrderLines(orders: OrdersInput, kind: OrderKind, locale: Locale): string[] {
@@ -24,12 +29,13 @@ function listOrderLines(orders: OrdersInput, kind: OrderKind, locale: Locale): s
   }
   const bars = orders.bars[kind];
   return [
-    ...bars
-      .filter((bar) => bar.barCount > 0)
-      .map(
+    ...groupBarsBySystem(bars).flatMap((group) => [
+      group.systemName,
+      ...group.bars.map(
         ({ code, name, color, barCount, stockLengthMm }) =>
           `- ${joinDetails([code, name, color])}: ${t('documents.cutting.bars', { count: barCount, stockLengthMm })}`,
       ),
+    ]),
     describeBarTotal(bars, locale),
     ...describeOversizePieces(bars, locale),
   ];

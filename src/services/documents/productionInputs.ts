@@ -112,17 +112,16 @@ export function buildProductionInput(source: ProductionSource): ProductionInput 
 }
 
 /** One order for each stock length, of which there are several only after that length changed. */
-function buildBarOrders({
-  profile,
-  color,
-  barCountsByLengthMm,
-  oversizePieces,
-}: Materials['profiles'][number]): BarOrder[] {
+function buildBarOrders(
+  { profile, color, barCountsByLengthMm, oversizePieces }: Materials['profiles'][number],
+  systemName: string,
+): BarOrder[] {
   const oversizeLengths = oversizePieces.map(({ lengthMm, pieceCount }) => ({
     lengthMm,
     pieceCount,
   }));
   return Array.from(barCountsByLengthMm, ([stockLengthMm, barCount], orderIndex) => ({
+    systemName,
     code: profile.code,
     name: profile.name,
     color,
@@ -133,9 +132,19 @@ function buildBarOrders({
   }));
 }
 
-export function buildOrderItems({ profiles, glass, accessories }: Materials): OrderItems {
+export function buildOrderItems(
+  { profiles, glass, accessories }: Materials,
+  doors: readonly DoorInput[],
+): OrderItems {
+  const systemNamesByProfileId = new Map(
+    doors.flatMap(({ snapshot }) =>
+      snapshot.profiles.map(({ id }) => [id, snapshot.systemName] as const),
+    ),
+  );
   const listBars = (material: ProfileMaterial): BarOrder[] =>
-    profiles.filter(({ profile }) => profile.material === material).flatMap(buildBarOrders);
+    profiles
+      .filter(({ profile }) => profile.material === material)
+      .flatMap((item) => buildBarOrders(item, systemNamesByProfileId.get(item.profile.id) ?? ''));
   return {
     bars: { aluminum: listBars('aluminum'), upvc: listBars('upvc'), steel: listBars('steel') },
     glass,
@@ -145,5 +154,5 @@ export function buildOrderItems({ profiles, glass, accessories }: Materials): Or
 
 export function buildOrdersInput(source: ProductionSource): OrdersInput {
   const materials = summarizeMaterials(source.doors, source.plans);
-  return { heading: buildHeading(source), ...buildOrderItems(materials) };
+  return { heading: buildHeading(source), ...buildOrderItems(materials, source.doors) };
 }

@@ -149,6 +149,11 @@ describe('an order as text', () => {
     );
   });
 
+  test('lists bars under the name of their system', async () => {
+    const { orders } = (await buildInputs({ doors: [buildDoor()] })).orders;
+    expect(renderOrderText(orders, 'aluminum', 'vi')).toContain('Test system\n- F100 · Frame');
+  });
+
   test('keeps the length of bars that were cut before the stock length changed', async () => {
     const { orders } = await buildInputs({
       doors: [buildDoor({ qty: 2, parts: [buildCutPart({ partName: 'Jamb', lengthMm: 2990 })] })],

@@ -79,6 +79,8 @@ export interface ProductionInput {
 }
 
 export interface BarOrder {
+  /** Makers share codes, and a profile may have no code, so the supplier needs the system. */
+  systemName: string;
   code: string;
   name: string;
   color: string;

@@ -65,7 +65,7 @@ export const documents = {
     bars_one: '{{count}} cây {{stockLengthMm}} mm',
     bars_other: '{{count}} cây {{stockLengthMm}} mm',
     kerf: 'mạch cắt {{kerfMm}} mm',
-    endTrim: 'bỏ đầu cây {{endTrimMm}} mm',
+    endTrim: 'tề đầu {{endTrimMm}} mm',
     yield: 'sử dụng {{percent}}%',
     totalOffcut: 'còn dư {{metres}} m',
     barNumber: 'Cây số',
