@@ -23,7 +23,7 @@ test('library', async ({ page, seeder, signIn, capture, t }) => {
   await getButton(page, /^Xingfa 55/).click();
   await expect(getButton(page, t('library.form.submit'))).toBeVisible();
   await capture('library-system');
-  await page.getByLabel(t('library.materials.aluminum'), { exact: true }).fill('85,5');
+  await page.getByLabel(t('catalog.materials.aluminum'), { exact: true }).fill('85,5');
   await getButton(page, t('library.form.submit')).click();
   await scrollTo(page, t('library.prices.sections.pricePerKg'));
   await capture('library-system-prices');

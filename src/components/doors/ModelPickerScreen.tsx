@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -17,7 +17,11 @@ import { SampleDoor } from '../projects/SampleDoor';
 import { EmptyState, IconButton, Screen, SearchField, useConfirm } from '../ui';
 import { DoorDraftBanner } from './DoorDraftBanner';
 
-function EmptyCatalogState(): ReactElement {
+function openLibrary(projectId: string): void {
+  router.navigate(`/library?projectId=${projectId}`);
+}
+
+function EmptyCatalogState({ projectId }: { projectId: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -27,7 +31,7 @@ function EmptyCatalogState(): ReactElement {
       action={{
         icon: LibraryBig,
         label: t('doors.picker.addFromLibrary'),
-        onPress: () => router.navigate('/library'),
+        onPress: () => openLibrary(projectId),
       }}
       secondaryAction={{
         label: t('doors.picker.openCatalog'),
@@ -41,15 +45,20 @@ interface ModelPickerProps {
   projectId: string;
   /** The model of the project's last door, whose system the picker starts on. */
   lastModelId: string | undefined;
+  /** A system that was just imported, which the picker starts on instead. */
+  importedSystemId: string | undefined;
 }
 
-function ModelPicker({ projectId, lastModelId }: ModelPickerProps): ReactElement {
+function ModelPicker({ projectId, lastModelId, importedSystemId }: ModelPickerProps): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const catalog = useCatalog();
   const [lastChoices] = useStoredValue(LAST_CHOICES_KEY, lastChoicesSchema);
   const [systemId, setSystemId] = useState(
-    catalog.models[lastModelId ?? '']?.systemId ?? lastChoices?.systemId ?? null,
+    importedSystemId ??
+      catalog.models[lastModelId ?? '']?.systemId ??
+      lastChoices?.systemId ??
+      null,
   );
   const [query, setQuery] = useState<string | null>(null);
   const models = useMemo(() => listActiveModels(catalog), [catalog]);
@@ -72,7 +81,7 @@ function ModelPicker({ projectId, lastModelId }: ModelPickerProps): ReactElement
   if (models.length === 0 || Object.keys(catalog.profiles).length === 0) {
     return (
       <Screen {...header}>
-        <EmptyCatalogState />
+        <EmptyCatalogState projectId={projectId} />
       </Screen>
     );
   }
@@ -82,11 +91,18 @@ function ModelPicker({ projectId, lastModelId }: ModelPickerProps): ReactElement
       {...header}
       body="fixed"
       actions={
-        <IconButton
-          icon={isSearching ? X : Search}
-          label={t(isSearching ? 'common.close' : 'common.search')}
-          onPress={() => setQuery(isSearching ? null : '')}
-        />
+        <>
+          <IconButton
+            icon={LibraryBig}
+            label={t('doors.picker.addFromLibrary')}
+            onPress={() => openLibrary(projectId)}
+          />
+          <IconButton
+            icon={isSearching ? X : Search}
+            label={t(isSearching ? 'common.close' : 'common.search')}
+            onPress={() => setQuery(isSearching ? null : '')}
+          />
+        </>
       }
       toolbar={
         isSearching && (
@@ -114,10 +130,16 @@ function ModelPicker({ projectId, lastModelId }: ModelPickerProps): ReactElement
 
 export function ModelPickerScreen(): ReactElement {
   const { t } = useTranslation();
+  const { systemId } = useLocalSearchParams<{ systemId?: string }>();
   return (
     <ProjectGate title={t('doors.picker.title')}>
       {(project, { doors }) => (
-        <ModelPicker projectId={project.id} lastModelId={doors[doors.length - 1]?.modelId} />
+        <ModelPicker
+          key={systemId}
+          projectId={project.id}
+          importedSystemId={systemId}
+          lastModelId={doors[doors.length - 1]?.modelId}
+        />
       )}
     </ProjectGate>
   );

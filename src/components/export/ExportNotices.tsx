@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { ExportReadiness } from '../../hooks/useExportReadiness';
 import { PricingNotices } from '../quote/PricingNotices';
+import { RecalculateBanner } from '../recalculate/RecalculateBanner';
 import { Banner } from '../ui';
 
 const MAX_LABEL_COUNT = 5;
@@ -25,7 +26,12 @@ export function ExportNotices({
 
   switch (readiness.status) {
     case 'noTotal':
-      return <PricingNotices projectId={projectId} {...readiness.prices} />;
+      return (
+        <>
+          <RecalculateBanner projectId={projectId} />
+          <PricingNotices projectId={projectId} {...readiness.prices} />
+        </>
+      );
     case 'staleLengths': {
       const { doorLabels } = readiness;
       const labels =

@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -38,6 +38,7 @@ export function ImportForm({ preview }: { preview: ImportPreview }): ReactElemen
   const { t } = useTranslation();
   const language = useLanguage();
   const toast = useToast();
+  const { projectId } = useLocalSearchParams<{ projectId?: string }>();
   const { systems } = useCatalog();
   const hasProjects = useProjects().length > 0;
   const { systemId, importFile } = useSystemImport();
@@ -58,23 +59,26 @@ export function ImportForm({ preview }: { preview: ImportPreview }): ReactElemen
   });
   const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  function getNextHref(): Href {
-    if (needsCalibration) return `/systems/${systemId}/calibrate`;
-    return hasProjects || readyCount === 0 ? `/systems/${systemId}` : '/projects/new';
+  function openNextScreen(): void {
+    if (projectId) router.dismissTo(`/projects/${projectId}/pick-model?systemId=${systemId}`);
+    else if (router.canDismiss()) router.dismissAll();
+
+    if (needsCalibration) router.push(`/systems/${systemId}/calibrate`);
+    else if (!hasProjects && readyCount > 0) router.push('/projects/new');
+    else if (!projectId) router.push(`/systems/${systemId}`);
   }
 
   const submitImport = form.handleSubmit(async (values) => {
     await importFile(applyImportValues(file, values));
     toast.show({ message: t('library.form.imported', { name: values.name }), tone: 'success' });
     allowLeave();
-    if (router.canDismiss()) router.dismissAll();
-    router.push(getNextHref());
+    openNextScreen();
   });
 
   return (
     <Screen
       title={file.system.name}
-      subtitle={t(`library.materials.${file.system.material}`)}
+      subtitle={t(`catalog.materials.${file.system.material}`)}
       backHref="/library"
       footer={<Button label={t('library.form.submit')} onPress={submitImport} />}
     >

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +14,10 @@ const GROUPS = [
   { key: 'templates', isTemplate: true },
 ] as const;
 
+/** With `projectId`, an import returns to that project's model picker. */
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation();
+  const params = useLocalSearchParams<{ projectId?: string }>();
   const query = useLibrarySystems();
   const systems = query.data;
   if (!systems) {
@@ -33,7 +35,11 @@ export function LibraryScreen(): ReactElement {
           {systems
             .filter((system) => system.isTemplate === isTemplate)
             .map((system) => (
-              <LibrarySystemCard key={system.key} system={system} />
+              <LibrarySystemCard
+                key={system.key}
+                system={system}
+                onPress={() => router.navigate({ pathname: `/library/${system.key}`, params })}
+              />
             ))}
         </Section>
       ))}
@@ -43,7 +49,7 @@ export function LibraryScreen(): ReactElement {
           title={t('library.importFile')}
           subtitle={t('library.importFileDescription')}
           hasChevron
-          onPress={() => router.navigate('/library/import')}
+          onPress={() => router.navigate({ pathname: '/library/import', params })}
         />
       </RowGroup>
     </Screen>

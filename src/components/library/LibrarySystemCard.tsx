@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -14,22 +13,27 @@ import { Badge, Card, Column, Icon, Row, Text } from '../ui';
 
 const THUMBNAIL_SIZE = 52;
 
-export function LibrarySystemCard({ system }: { system: LibrarySystemSummary }): ReactElement {
+interface LibrarySystemCardProps {
+  system: LibrarySystemSummary;
+  onPress: () => void;
+}
+
+export function LibrarySystemCard({ system, onPress }: LibrarySystemCardProps): ReactElement {
   const { t } = useTranslation();
-  const { key, name, material, modelCount, readyModelCount, sampleModels } = system;
+  const { name, material, modelCount, readyModelCount, sampleModels } = system;
   const isAdded = Object.values(useCatalog().systems).some((item) => isSameName(item.name, name));
   const modelSummary = system.isTemplate
     ? t('library.modelCount', { count: modelCount })
     : t('library.readyModelCount', { readyCount: readyModelCount, modelCount });
   return (
-    <Card onPress={() => router.navigate(`/library/${key}`)}>
+    <Card onPress={onPress}>
       <Row>
         <Column gap="none" fill>
           <Text variant="subheading" weight="semibold">
             {name}
           </Text>
           <Text variant="caption" color="textMuted">
-            {joinDetails([t(`library.materials.${material}`), modelSummary])}
+            {joinDetails([t(`catalog.materials.${material}`), modelSummary])}
           </Text>
         </Column>
         {isAdded && <Badge tone="success" icon={Check} label={t('library.added')} />}

@@ -1,59 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { ReactElement } from 'react';
 
 import { useCatalog } from '../../hooks/useCatalog';
-import { useMissingPrices } from '../../hooks/useMissingPrices';
-import { createBlankPriceTexts, createPricesSchema } from '../../services/library/importForm';
-import {
-  Button,
-  EmptyState,
-  Screen,
-  useGoBack,
-  useToast,
-  useUnsavedChangesGuard,
-  useZodForm,
-} from '../ui';
-import { PriceFields } from './PriceFields';
+import { selectPricedRecords } from '../../services/library/missingPrices';
+import { useGoBack } from '../ui';
+import { MissingPricesForm } from './MissingPricesForm';
 
 export function MissingPricesScreen(): ReactElement {
-  const { t } = useTranslation();
-  const toast = useToast();
   const goBack = useGoBack('/catalog');
   const { systemId } = useLocalSearchParams<{ systemId?: string }>();
-  const { systems } = useCatalog();
-  const { prices, savePrices } = useMissingPrices(systemId);
-  const [schema] = useState(() => z.object({ prices: createPricesSchema(prices) }));
-  const form = useZodForm(schema, { prices: createBlankPriceTexts(prices) });
-  const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty);
-
-  const submitPrices = form.handleSubmit(async (values) => {
-    await savePrices(values.prices);
-    toast.show({ message: t('common.saved'), tone: 'success' });
-    allowLeave();
-    goBack();
-  });
-
-  const isComplete = prices.length === 0;
+  const catalog = useCatalog();
   return (
-    <Screen
-      title={t('library.prices.title')}
-      subtitle={systems[systemId ?? '']?.name}
-      backHref="/catalog"
-      footer={!isComplete && <Button label={t('common.save')} onPress={submitPrices} />}
-    >
-      {isComplete ? (
-        <EmptyState
-          icon={CircleCheck}
-          title={t('library.prices.completeTitle')}
-          message={t('library.prices.completeMessage')}
-          action={{ label: t('common.goBack'), variant: 'secondary', onPress: goBack }}
-        />
-      ) : (
-        <PriceFields form={form} prices={prices} systems={systems} />
-      )}
-    </Screen>
+    <MissingPricesForm
+      records={selectPricedRecords(catalog, systemId)}
+      subtitle={catalog.systems[systemId ?? '']?.name}
+      onSaved={goBack}
+    />
   );
 }

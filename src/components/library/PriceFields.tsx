@@ -36,7 +36,7 @@ export function PriceFields<Values extends { prices: PriceTexts }, Output>({
   function getLabel(price: MissingPrice): string {
     if (price.kind === 'glass' || price.kind === 'accessory') return price.record.name;
     const { code, name, material, systemId } = price.record;
-    const words = price.kind === 'pricePerKg' ? [t(`library.materials.${material}`)] : [code, name];
+    const words = price.kind === 'pricePerKg' ? [t(`catalog.materials.${material}`)] : [code, name];
     return joinDetails([...words, hasSeveralSystems && systems[systemId]?.name]);
   }
 

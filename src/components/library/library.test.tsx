@@ -102,6 +102,16 @@ describe('library', () => {
     expect(workshop.list('systems')).toHaveLength(1);
   });
 
+  test('returns to the model picker that opened it, on the new system', async () => {
+    await openLibrary('/projects/project-1/pick-model', { records: {} });
+
+    await pressButton('Add from library');
+    await pressButton(/^PMI 45/);
+    await pressButton('Add to workshop');
+
+    expect(await screen.findByRole('button', { name: 'System: PMI 45' })).toBeOnTheScreen();
+  });
+
   test('leads from a template to its calibration', async () => {
     await openLibrary('/library/pma-55');
 

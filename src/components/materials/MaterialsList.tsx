@@ -44,7 +44,7 @@ export function MaterialsList({
 
   const header = (
     <Column style={styles.cardEnd}>
-      <MaterialsSummary materials={materials} purchaseCost={purchaseCost} />
+      <MaterialsSummary projectId={projectId} materials={materials} purchaseCost={purchaseCost} />
       {oversizeProfiles.map(({ key, profile, color, oversizePieces }) => (
         <Banner
           key={key}

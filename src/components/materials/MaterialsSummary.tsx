@@ -10,11 +10,16 @@ import { Figure } from '../cutting/Figure';
 import { Button, Card, Row, Stat } from '../ui';
 
 interface MaterialsSummaryProps {
+  projectId: string;
   materials: Materials;
   purchaseCost: number | null;
 }
 
-export function MaterialsSummary({ materials, purchaseCost }: MaterialsSummaryProps): ReactElement {
+export function MaterialsSummary({
+  projectId,
+  materials,
+  purchaseCost,
+}: MaterialsSummaryProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const router = useRouter();
@@ -33,7 +38,7 @@ export function MaterialsSummary({ materials, purchaseCost }: MaterialsSummaryPr
           <Button
             variant="text"
             label={t('quote.missing.enter')}
-            onPress={() => router.navigate('/library/prices')}
+            onPress={() => router.navigate(`/projects/${projectId}/prices`)}
           />
         </Row>
       ) : (

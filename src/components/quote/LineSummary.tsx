@@ -44,7 +44,7 @@ export function LineSummary(props: LineSummaryProps): ReactElement {
             tabular
             style={styles.amount}
           >
-            {amount === null ? t('quote.noPrice') : formatAmount(amount)}
+            {amount === null ? t('projects.priceMissing') : formatAmount(amount)}
           </Text>
         </Row>
         {props.children}

@@ -13,7 +13,7 @@ interface MissingPricesNoticeProps {
   missingPrices: readonly MissingPrice[];
 }
 
-/** Names the missing values. It leads to their form, or to Recalculate once the catalog has them. */
+/** Names the values that the catalog lacks. Once it has them, `RecalculateBanner` takes over. */
 export function MissingPricesNotice({
   projectId,
   missingPrices,
@@ -21,11 +21,9 @@ export function MissingPricesNotice({
   const { t } = useTranslation();
   const router = useRouter();
   const catalog = useCatalog();
-  if (missingPrices.length === 0) return null;
+  const listedPrices = missingPrices.filter((item) => isMissingFromCatalog(item, catalog));
+  if (listedPrices.length === 0) return null;
 
-  const unenteredPrices = missingPrices.filter((item) => isMissingFromCatalog(item, catalog));
-  const isEntered = unenteredPrices.length === 0;
-  const listedPrices = isEntered ? missingPrices : unenteredPrices;
   const names = listedPrices
     .slice(0, MAX_NAME_COUNT)
     .map(({ kind, name }) =>
@@ -37,12 +35,11 @@ export function MissingPricesNotice({
   return (
     <Banner
       tone="warning"
-      title={t(isEntered ? 'quote.missing.enteredTitle' : 'quote.missing.title')}
+      title={t('quote.missing.title')}
       message={moreCount > 0 ? t('quote.missing.more', { names, moreCount }) : names}
       action={{
-        label: t(isEntered ? 'quote.missing.recalculate' : 'quote.missing.enter'),
-        onPress: () =>
-          router.navigate(isEntered ? `/projects/${projectId}/recalculate` : '/library/prices'),
+        label: t('quote.missing.enter'),
+        onPress: () => router.navigate(`/projects/${projectId}/prices`),
       }}
     />
   );

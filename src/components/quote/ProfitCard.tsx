@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useMaterials } from '../../hooks/useMaterials';
 import type { ProjectPricing } from '../../hooks/useProjectPricing';
+import { useWorkshop } from '../../hooks/useWorkshop';
 import type { Project } from '../../services/api/records';
 import {
   calculateMarkupPct,
@@ -46,6 +48,23 @@ function PurchaseRows({
   );
 }
 
+/** A new workshop's labour rate is 0, which would understate every cost without a word. */
+function NoLabourRow(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row style={styles.buttonRow}>
+      <Text variant="caption" color="warning" style={styles.note}>
+        {t('quote.profit.noLabour')}
+      </Text>
+      <Button
+        variant="text"
+        label={t('quote.profit.enterLabour')}
+        onPress={() => router.navigate('/settings/pricing')}
+      />
+    </Row>
+  );
+}
+
 export function ProfitCard({
   project,
   pricing,
@@ -55,6 +74,7 @@ export function ProfitCard({
   const { t } = useTranslation();
   const language = useLanguage();
   const formatAmount = useFormatAmount();
+  const { labourPerM2 } = useWorkshop();
   const profit = calculateProfit({ pricing, totals });
   const markupPct = calculateMarkupPct(profit, pricing.cost);
   const margin = { percent: formatPlainDecimal(project.marginPct, language) };
@@ -67,7 +87,7 @@ export function ProfitCard({
 
   return (
     <Card>
-      <Row style={styles.header}>
+      <Row style={styles.buttonRow}>
         <Icon icon={EyeOff} size={16} color="textMuted" />
         <Text variant="caption" color="textMuted" style={styles.note}>
           {t('quote.profit.privateNote')}
@@ -98,6 +118,7 @@ export function ProfitCard({
         </View>
       </Row>
       {profit !== null && <CostBar components={pricing.components} profit={profit} />}
+      {labourPerM2 === 0 && <NoLabourRow />}
       <Divider />
       <PurchaseRows projectId={project.id} pricing={pricing} totals={totals} />
     </Card>
@@ -106,7 +127,7 @@ export function ProfitCard({
 
 const styles = StyleSheet.create({
   // The button keeps its touch size without adding to the card's padding.
-  header: { marginVertical: -spacing.md },
+  buttonRow: { marginVertical: -spacing.md },
   note: { flex: 1 },
   stat: { flexGrow: 1 },
 });

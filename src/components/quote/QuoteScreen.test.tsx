@@ -1,7 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCalculatedDoor, buildModelWithRail } from '../../../dev/testing/calculatedDoors';
-import { buildProfile, buildProject } from '../../../dev/testing/factories';
+import {
+  buildAccessory,
+  buildProfile,
+  buildProject,
+  buildWorkshop,
+} from '../../../dev/testing/factories';
 import { buildDoorWithProfile } from '../../../dev/testing/pricedDoors';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -131,7 +136,43 @@ it('names a missing price and cannot be sent', async () => {
   expect(screen.getByRole('button', { name: 'Send quote' })).toBeDisabled();
 });
 
-it('offers to use a missing price that the catalog has gained', async () => {
+it('offers only to recalculate once the catalog has gained a missing price', async () => {
   await openQuote({ doors: [buildDoorWithProfile({ price: null })] });
-  expect(screen.getByRole('button', { name: 'Use prices' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Recalculate' })).toBeEnabled();
+  expect(screen.queryByText('Prices are missing')).toBeNull();
+});
+
+describe('entering missing prices', () => {
+  async function openPrices() {
+    await openQuote({
+      doors: [buildDoorWithProfile({ price: null })],
+      profiles: [buildProfile({ price: null })],
+      accessories: [buildAccessory({ name: 'Unused roller', unitPrice: null })],
+    });
+    await press('Enter prices');
+    await screen.findByLabelText(/Aluminum/);
+  }
+
+  it('leaves out the records that the project does not use', async () => {
+    await openPrices();
+    expect(screen.queryByLabelText('Unused roller')).toBeNull();
+  });
+
+  it('leads to the new total', async () => {
+    await openPrices();
+    typeText(/Aluminum/, '100.000');
+    await press('Save');
+    expect(await screen.findByText('After recalculating')).toBeTruthy();
+  });
+});
+
+it('leads to the labour rate while it is 0', async () => {
+  await openQuote();
+  await press('Enter labour');
+  expect(await screen.findByLabelText(/Labour per m²/)).toBeTruthy();
+});
+
+it('does not mention labour once it has a rate', async () => {
+  await openQuote({ workshop: buildWorkshop({ labourPerM2: 150_000 }) });
+  expect(screen.queryByText('The cost includes no labour')).toBeNull();
 });

@@ -19,7 +19,7 @@ export function TotalFooter({
     <Row wrap gap="md">
       <Stat
         label={t('quote.total')}
-        value={total === null ? t('quote.noPrice') : formatAmount(total)}
+        value={total === null ? t('projects.priceMissing') : formatAmount(total)}
         color={total === null ? 'warning' : 'text'}
       />
       <Button {...action} style={styles.action} />

@@ -1,4 +1,4 @@
-import type { AccessoryInput, GlassTypeInput, ProfileInput } from '../api/records';
+import type { AccessoryInput, DoorResult, GlassTypeInput, ProfileInput } from '../api/records';
 import type { Catalog } from '../calculation/catalog';
 import { listSelectable } from '../catalog/listing';
 
@@ -38,6 +38,22 @@ export function selectPricedRecords(catalog: Catalog, systemId?: string): Priced
     ),
     glassTypes: listSelectable(Object.values(catalog.glassTypes), null),
     accessories: listSelectable(Object.values(catalog.accessories), null),
+  };
+}
+
+/** The records that `doors` use, inactive ones included. */
+export function selectUsedRecords(catalog: Catalog, doors: readonly DoorResult[]): PricedRecords {
+  const usedIds = new Set(
+    doors.flatMap(({ snapshot, accessories }) => [
+      ...[...snapshot.profiles, ...snapshot.glassTypes].map(({ id }) => id),
+      ...accessories.map(({ accessoryId }) => accessoryId),
+    ]),
+  );
+  const isUsed = ({ id }: { id: string }): boolean => usedIds.has(id);
+  return {
+    profiles: Object.values(catalog.profiles).filter(isUsed),
+    glassTypes: Object.values(catalog.glassTypes).filter(isUsed),
+    accessories: Object.values(catalog.accessories).filter(isUsed),
   };
 }
 

@@ -12,7 +12,6 @@ export const library: typeof vietnamese = {
     title: 'Need your own figures',
     message: 'Models and formulas are included. Measure a sample door to fill in the deductions.',
   },
-  materials: { aluminum: 'Aluminum', upvc: 'uPVC', steel: 'Steel' },
   modelCount_one: '{{count}} model',
   modelCount_other: '{{count}} models',
   readyModelCount: '{{readyCount}} of {{modelCount}} models ready',

@@ -5,7 +5,6 @@ export const quote: typeof vietnamese = {
   send: 'Send quote',
   total: 'Total',
   subtotal: 'Subtotal',
-  noPrice: 'No price yet',
   pricing: 'Pricing…',
   belowCost: 'Below cost',
   setsAtPrice_one: '{{count}} set × {{price}}',
@@ -23,8 +22,6 @@ export const quote: typeof vietnamese = {
     weight: '{{name}} (kg/m)',
     more: '{{names}} and {{moreCount}} more',
     enter: 'Enter prices',
-    enteredTitle: 'The catalog now has these prices',
-    recalculate: 'Use prices',
   },
   profit: {
     privateNote: 'Workshop only',
@@ -34,6 +31,8 @@ export const quote: typeof vietnamese = {
     profit: 'Profit, {{percent}}% on cost',
     loss: 'Loss, {{percent}}% on cost',
     unknown: 'Profit',
+    noLabour: 'The cost includes no labour',
+    enterLabour: 'Enter labour',
     purchaseCost: 'Buying whole bars',
     afterPurchase: 'Profit after whole bars',
     components: {

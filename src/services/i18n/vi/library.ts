@@ -10,7 +10,6 @@ export const library = {
     title: 'Cần số liệu của xưởng',
     message: 'Có sẵn mẫu cửa và công thức. Đo một bộ cửa mẫu để điền số trừ.',
   },
-  materials: { aluminum: 'Nhôm', upvc: 'Nhựa', steel: 'Thép' },
   modelCount_one: '{{count}} mẫu cửa',
   modelCount_other: '{{count}} mẫu cửa',
   readyModelCount: '{{readyCount}}/{{modelCount}} mẫu dùng được ngay',

@@ -3,7 +3,6 @@ export const quote = {
   send: 'Gửi báo giá',
   total: 'Tổng cộng',
   subtotal: 'Tạm tính',
-  noPrice: 'Chưa có giá',
   pricing: 'Đang tính giá…',
   belowCost: 'Dưới giá vốn',
   setsAtPrice_one: '{{count}} bộ × {{price}}',
@@ -21,8 +20,6 @@ export const quote = {
     weight: '{{name}} (kg/m)',
     more: '{{names}} và {{moreCount}} mục khác',
     enter: 'Nhập giá',
-    enteredTitle: 'Đã có giá trong danh mục',
-    recalculate: 'Dùng giá',
   },
   profit: {
     privateNote: 'Chỉ xưởng thấy',
@@ -32,6 +29,8 @@ export const quote = {
     profit: 'Lãi {{percent}}% trên giá vốn',
     loss: 'Lỗ {{percent}}% trên giá vốn',
     unknown: 'Lãi',
+    noLabour: 'Giá vốn chưa gồm nhân công',
+    enterLabour: 'Nhập tiền công',
     purchaseCost: 'Mua nguyên cây',
     afterPurchase: 'Lãi sau khi mua cây',
     components: {
@@ -45,7 +44,7 @@ export const quote = {
   margin: {
     title: 'Đổi mức lãi',
     label: 'Lãi trên giá vốn',
-    hint: 'Giá bán = giá vốn + phần lãi này. Không áp dụng cho cửa đã đặt giá riêng.',
+    hint: 'Giá bán = giá vốn + phần lãi này. Không áp dụng cho cửa có giá tự đặt.',
   },
   line: {
     materials: 'Chi phí vật tư',
@@ -53,14 +52,14 @@ export const quote = {
     margin: 'Lãi',
     price: 'Giá bán một bộ',
     perM2: '{{area}} m² × {{price}}',
-    ownPrice: 'Giá riêng',
+    ownPrice: 'Giá tự đặt',
     setPrice: 'Đặt giá bán',
     setPriceOf: 'Đặt giá bán cho {{label}}',
   },
   price: {
     title: 'Giá bán {{label}}',
     mode: 'Cách tính giá',
-    modes: { margin: 'Theo lãi', perSet: 'Theo bộ', perM2: 'Theo m²' },
+    modes: { margin: 'Vốn + lãi', perSet: 'Theo bộ', perM2: 'Theo m²' },
     marginNote: 'Giá vốn cộng {{percent}}% lãi của công trình.',
     perSet: 'Giá một bộ',
     perM2: 'Giá một m²',

@@ -1,0 +1,1 @@
+export { ProjectPricesScreen as default } from '../../../../src/components/projects/ProjectPricesScreen';
