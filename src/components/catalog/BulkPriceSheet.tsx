@@ -8,7 +8,6 @@ import { useEdits, type RecordEdit } from '../../hooks/useEdits';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 import type { Profile, ProfileSystem } from '../../services/api/records';
-import { getProfileLabel } from '../../services/calculation/door';
 import {
   getPriceGroupKey,
   listNewPrices,
@@ -139,7 +138,8 @@ export function BulkPriceSheet({
             {newPrices.map(({ profile, newPrice }) => (
               <ListRow
                 key={profile.id}
-                title={getProfileLabel(profile)}
+                title={profile.name}
+                subtitle={profile.code}
                 trailing={
                   <Row gap="xs">
                     <Text variant="caption" color="textMuted" tabular>

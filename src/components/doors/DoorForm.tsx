@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useCatalog } from '../../hooks/useCatalog';
+import { useIsInProduction } from '../../hooks/useIsInProduction';
 import { useWorkshop } from '../../hooks/useWorkshop';
 import type { Door, Project } from '../../services/api/records';
 import { findSizeChanges, type ModelRecords } from '../../services/calculation/door';
@@ -47,6 +48,7 @@ export function DoorForm(props: DoorFormProps): ReactElement {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const workshop = useWorkshop();
+  const isInProduction = useIsInProduction(project);
   const state = useDoorForm({ projectId: project.id, door, doors, initialRecords });
   const { form, values, records, draft, otherDoors } = state;
   const [sheet, setSheet] = useState<'identity' | 'options' | 'sizeChanges' | null>(null);
@@ -69,7 +71,6 @@ export function DoorForm(props: DoorFormProps): ReactElement {
     marginPct: project.marginPct,
   });
   const { result, keptResult, keptReason } = preview;
-  const isInProduction = project.status === 'inProduction';
   const wasRefused = refusedDoorId === draft.doorId;
   const typedErrors = wasRefused ? 'all' : 'typed';
 

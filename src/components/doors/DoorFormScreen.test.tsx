@@ -3,6 +3,7 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { buildCalculatedDoor, buildModelWithRail } from '../../../dev/testing/calculatedDoors';
 import { buildModel, buildProject, buildRule } from '../../../dev/testing/factories';
+import { buildPlanningSource, storePlans } from '../../../dev/testing/planning';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const WAIT = { timeout: 20_000 };
@@ -56,6 +57,14 @@ describe('a new door', () => {
     typeSize('900', '2000');
     await pressButton('Save');
     await expectDoors(workshop, [{ label: 'V1' }, { label: 'V2', widthMm: 900, sortIndex: 1 }]);
+  });
+
+  it('is confirmed with its size and quantity', async () => {
+    await openNewDoor();
+    typeSize('1.200', '2000');
+    typeText('Quantity', '3');
+    await pressButton('Save');
+    expect(await screen.findByText('V1 saved: 1200 × 2000, 3 sets')).toBeTruthy();
   });
 
   it('keeps its input when the device cannot store it', async () => {
@@ -141,6 +150,16 @@ describe('a saved door', () => {
     expect(workshop.list('doors')).toMatchObject([{ widthMm: 1200 }]);
     await pressButton('Save new sizes');
     await expectDoors(workshop, [{ widthMm: 1190 }]);
+  });
+
+  it('asks before a length changes once a bar is cut, whatever the status', async () => {
+    const { cutPlans } = await storePlans(buildPlanningSource());
+    const planId = cutPlans[0].id;
+    const mark = { id: `${planId}:0`, projectId: 'project-1', planId, barIndex: 0, isCut: true };
+    await openSavedDoor({ cutPlans, cutMarks: [mark] });
+    typeText('Width (mm)', '1190');
+    await pressButton('Save');
+    expect(await screen.findByLabelText('Rail: from 1200 to 1190')).toBeTruthy();
   });
 
   it('can keep its lengths when only the quantity is edited under new formulas', async () => {

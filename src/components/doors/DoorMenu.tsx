@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDoorActions } from '../../hooks/useDoorActions';
+import { useIsInProduction } from '../../hooks/useIsInProduction';
 import type { Door, Project } from '../../services/api/records';
 import { ActionMenu, useConfirm, useGoBack, useToast } from '../ui';
 
@@ -20,6 +21,7 @@ export function DoorMenu({ door, doors, project }: DoorMenuProps): ReactElement 
   const confirm = useConfirm();
   const goBack = useGoBack(`/projects/${project.id}`);
   const { duplicateDoor, deleteDoor, restoreDoor } = useDoorActions();
+  const isInProduction = useIsInProduction(project);
   const { label, widthMm, heightMm } = door;
 
   async function duplicate(): Promise<void> {
@@ -33,7 +35,7 @@ export function DoorMenu({ door, doors, project }: DoorMenuProps): ReactElement 
     const sets = t('projects.setCount', { count: door.qty });
     const { modelName } = door.snapshot;
     const sentences = [t('doors.result.deleteMessage', { modelName, widthMm, heightMm, sets })];
-    if (project.status === 'inProduction') sentences.push(t('doors.result.deleteInProduction'));
+    if (isInProduction) sentences.push(t('doors.result.deleteInProduction'));
     const isConfirmed = await confirm({
       title: t('doors.result.deleteTitle', { label }),
       message: sentences.join('\n'),

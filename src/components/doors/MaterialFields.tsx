@@ -37,7 +37,7 @@ export function MaterialFields(props: MaterialFieldsProps): ReactElement {
       value: id,
       label: name,
       description:
-        pricePerM2 === null ? t('doors.price.missing') : `${formatMoney(pricePerM2, language)}/m²`,
+        pricePerM2 === null ? t('catalog.noPrice') : `${formatMoney(pricePerM2, language)}/m²`,
     }),
   );
   const hardwareOptions = listSelectable(Object.values(accessorySets), values.accessorySetId).map(

@@ -37,8 +37,11 @@ export function useSaveDoor(
       throw error;
     }
     state.finishDoor(spec, { addsAnother });
+    // The form is cleared or closed by now, and the door's row may be below the viewport.
+    const sets = t('projects.setCount', { count: spec.qty });
+    const { label, widthMm, heightMm } = spec;
+    toast.show({ message: t('doors.form.saved', { label, widthMm, heightMm, sets }) });
     if (addsAnother) {
-      toast.show({ tone: 'success', message: t('doors.form.saved', { label: spec.label }) });
       state.form.setFocus('widthMm');
     } else {
       router.dismissTo(`/projects/${project.id}`);

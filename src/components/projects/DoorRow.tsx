@@ -25,9 +25,12 @@ interface DoorRowProps {
   door: Door;
   /** Undefined while it is being calculated, and null while a catalog price is missing. */
   price: number | null | undefined;
+  /** The materials that tell this door from the project's others, if any. */
+  materialsText: string | undefined;
 }
 
-export const DoorRow = memo(function DoorRow({ door, price }: DoorRowProps): ReactElement {
+export const DoorRow = memo(function DoorRow(props: DoorRowProps): ReactElement {
+  const { door, price, materialsText } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
@@ -62,6 +65,11 @@ export const DoorRow = memo(function DoorRow({ door, price }: DoorRowProps): Rea
             </Text>
           )}
         </Row>
+        {materialsText ? (
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {materialsText}
+          </Text>
+        ) : null}
       </Column>
     </Touchable>
   );

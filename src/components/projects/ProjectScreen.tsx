@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useProjectPricing } from '../../hooks/useProjectPricing';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import type { Door, Project } from '../../services/api/records';
+import { describeVaryingMaterials } from '../../services/projects/describeMaterials';
 import { joinDetails } from '../../utils';
 import { DoorDraftBanner } from '../doors/DoorDraftBanner';
 import { MissingPricesNotice } from '../quote/MissingPricesNotice';
@@ -25,11 +26,13 @@ interface ProjectProps {
 function DoorList({ project, doors }: ProjectProps): ReactElement {
   const { t } = useTranslation();
   const syncNow = useSyncNow();
-  const pricing = useProjectPricing(project.id)?.pricing ?? null;
+  const prices = useProjectPricing(project.id);
+  const pricing = prices?.pricing;
   const pricesByDoorId = useMemo(
     () => new Map(pricing?.lines.map(({ door, price }) => [door.id, price])),
     [pricing],
   );
+  const materialsByDoorId = useMemo(() => describeVaryingMaterials(doors), [doors]);
   const header = (
     <Column>
       <DoorDraftBanner projectId={project.id} />
@@ -37,7 +40,7 @@ function DoorList({ project, doors }: ProjectProps): ReactElement {
       {pricing && (
         <MissingPricesNotice projectId={project.id} missingPrices={pricing.missingPrices} />
       )}
-      <ProjectSummaryCard project={project} doors={doors} pricing={pricing} />
+      <ProjectSummaryCard project={project} doors={doors} prices={prices} />
       <SectionHeader title={t('projects.detail.doors')} />
     </Column>
   );
@@ -47,7 +50,11 @@ function DoorList({ project, doors }: ProjectProps): ReactElement {
       keyExtractor={(door) => door.id}
       renderItem={({ item, index }) => (
         <GroupedRow index={index} rowCount={doors.length}>
-          <DoorRow door={item} price={pricesByDoorId.get(item.id)} />
+          <DoorRow
+            door={item}
+            price={pricesByDoorId.get(item.id)}
+            materialsText={materialsByDoorId.get(item.id)}
+          />
         </GroupedRow>
       )}
       ListHeaderComponent={header}

@@ -7,10 +7,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '../../hooks/useLanguage';
+import type { ProjectPricing } from '../../hooks/useProjectPricing';
 import type { Door, Project } from '../../services/api/records';
-import type { PricedDoors } from '../../services/calculation/pricing';
 import { formatMoney, formatSquareMetres, joinDetails } from '../../utils';
-import { ActionTiles, Card, Stat } from '../ui';
+import { ActionTiles, Card, Column, Stat, Text } from '../ui';
 
 const SHORTCUTS = [
   { route: 'materials', icon: Boxes },
@@ -23,16 +23,17 @@ interface ProjectSummaryCardProps {
   project: Project;
   doors: Door[];
   /** Null while it is being calculated. */
-  pricing: PricedDoors | null;
+  prices: ProjectPricing | null;
 }
 
 export function ProjectSummaryCard({
   project,
   doors,
-  pricing,
+  prices,
 }: ProjectSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { pricing, totals } = prices ?? {};
   const areaMm2 = doors.reduce((sum, door) => sum + door.widthMm * door.heightMm * door.qty, 0);
   const label = joinDetails([
     t('projects.detail.subtotal'),
@@ -48,12 +49,19 @@ export function ProjectSummaryCard({
 
   return (
     <Card>
-      <Stat
-        variant="display"
-        label={label}
-        value={formatSubtotal()}
-        color={typeof pricing?.subtotal === 'number' ? 'text' : 'textMuted'}
-      />
+      <Column gap="none">
+        <Stat
+          variant="display"
+          label={label}
+          value={formatSubtotal()}
+          color={typeof pricing?.subtotal === 'number' ? 'text' : 'textMuted'}
+        />
+        {totals && totals.total !== pricing?.subtotal && (
+          <Text variant="label" color="textMuted" tabular>
+            {t('projects.detail.quoteTotal', { total: formatMoney(totals.total, language) })}
+          </Text>
+        )}
+      </Column>
       <ActionTiles
         actions={SHORTCUTS.map(({ route, icon }) => ({
           label: t(`projects.detail.${route}`),

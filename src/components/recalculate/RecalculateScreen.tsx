@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDoorActions } from '../../hooks/useDoorActions';
+import { useIsInProduction } from '../../hooks/useIsInProduction';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useProjectPricing } from '../../hooks/useProjectPricing';
 import { useRecalculation } from '../../hooks/useRecalculation';
@@ -37,6 +38,7 @@ function Recalculation({ project }: { project: Project }): ReactElement {
   const confirm = useConfirm();
   const goBack = useGoBack(`/projects/${project.id}`);
   const { vatPct } = useWorkshop();
+  const isInProduction = useIsInProduction(project);
   const { saveRecalculatedDoors } = useDoorActions();
   const [keptDoorIds, setKeptDoorIds] = useState<ReadonlySet<string>>(new Set());
   const { changes, staleDoorCount } = useStaleSummary(project.id);
@@ -81,7 +83,7 @@ function Recalculation({ project }: { project: Project }): ReactElement {
   }
 
   async function recalculate(): Promise<void> {
-    if (project.status === 'inProduction' && resizedDoors.length > 0) {
+    if (isInProduction && resizedDoors.length > 0) {
       const labels = resizedDoors.map(({ door }) => door.label).join(', ');
       const isConfirmed = await confirm({
         title: t('doors.sizeChanges.productionTitle'),

@@ -36,7 +36,7 @@ export const doors: typeof vietnamese = {
     sizeRanges: 'Width {{minW}}–{{maxW}} mm · height {{minH}}–{{maxH}} mm',
     saveAndAdd: 'Save & add',
     saveAndAddAnother: 'Save and add another',
-    saved: '{{label}} saved',
+    saved: '{{label}} saved: {{widthMm}} × {{heightMm}}, {{sets}}',
     draftRestored: 'Restored what you had typed',
     discardDraft: 'Discard',
     changedElsewhere: 'This door was just changed on another phone.',

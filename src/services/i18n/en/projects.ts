@@ -35,6 +35,7 @@ export const projects: typeof vietnamese = {
   detail: {
     title: 'Project',
     subtotal: 'Subtotal',
+    quoteTotal: 'Quote total {{total}}',
     calculating: 'Calculating…',
     overLimit: 'Over the limit',
     materials: 'Materials',

@@ -7,6 +7,7 @@ export const recalculate: typeof vietnamese = {
   banner_other: '{{change}}, affecting {{count}} doors',
   andMore_one: '{{change}} ({{count}} more change)',
   andMore_other: '{{change}} ({{count}} more changes)',
+  pricesChanged: '{{priceCount}} material prices changed',
   changes: {
     formulas: 'The formulas of {{name}} changed',
     price: 'The price of {{name}} changed',

@@ -33,6 +33,7 @@ export const projects = {
   detail: {
     title: 'Công trình',
     subtotal: 'Tạm tính',
+    quoteTotal: 'Tổng cộng báo giá {{total}}',
     calculating: 'Đang tính…',
     overLimit: 'Vượt giới hạn',
     materials: 'Vật tư',

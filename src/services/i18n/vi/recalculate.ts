@@ -5,6 +5,7 @@ export const recalculate = {
   banner_other: '{{change}}, ảnh hưởng {{count}} mục',
   andMore_one: '{{change}} (+{{count}} thay đổi)',
   andMore_other: '{{change}} (+{{count}} thay đổi)',
+  pricesChanged: '{{priceCount}} giá vật tư đã đổi',
   changes: {
     formulas: 'Công thức {{name}} đã đổi',
     price: 'Giá {{name}} đã đổi',
