@@ -11,3 +11,11 @@ export function clickDialogButton(page: Page, name: string | RegExp) {
 export function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
+
+export function clickRadio(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function fillFields(page: Page, textsByName: Record<string, string>) {
+  for (const [name, text] of Object.entries(textsByName)) await fillField(page, name, text);
+}
