@@ -11,6 +11,7 @@ import { chromium } from '@playwright/test';
 
 import { DOCUMENT_KINDS, renderDocument } from '../../src/services/documents';
 import { getChromiumLaunchOptions } from '../chromium';
+import { resolvePathArgument } from '../commandLine';
 import { buildDemoWorkshop } from '../demo/buildDemoWorkshop';
 import { buildProject } from '../demo/buildProject';
 import { TOWNHOUSE } from '../demo/demoProjects';
@@ -19,12 +20,12 @@ import { buildDocumentInputs } from './buildDocumentInputs';
 import { printPdf } from './printPdf';
 
 async function writeSampleDocuments(outputDirectory: string): Promise<void> {
+  mkdirSync(outputDirectory, { recursive: true });
   const demo = buildDemoWorkshop(getLibrarySystem(loadLibrary(), 'xingfa-55'));
   const inputs = await buildDocumentInputs(
     { ...demo, ...(await buildProject(demo, TOWNHOUSE)) },
     new Date().toISOString(),
   );
-  mkdirSync(outputDirectory, { recursive: true });
 
   const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
@@ -44,5 +45,7 @@ if (directoryArgument === undefined) {
   console.error('Usage: npm run --silent sample:documents -- DIRECTORY');
   process.exit(2);
 }
-// npm runs scripts in the project's root, and keeps the caller's directory in INIT_CWD.
-void writeSampleDocuments(path.resolve(process.env.INIT_CWD ?? '.', directoryArgument));
+writeSampleDocuments(resolvePathArgument(directoryArgument)).catch((error: unknown) => {
+  console.error(`Writing to ${directoryArgument} failed. ${String(error)}`);
+  process.exitCode = 1;
+});

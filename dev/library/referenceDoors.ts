@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
 import { calculateDoor, type DoorCalculation } from '../../src/services/calculation/door';
 import { createFileCatalog } from '../../src/services/library/systemFile';
+import { readJsonLines } from '../commandLine';
 import { buildDoorSpec, buildWorkshop } from '../testing/factories';
 import {
   getLibraryModel,
@@ -42,15 +42,10 @@ export type LibraryDoor = Pick<ReferenceDoor, 'modelKey' | 'widthMm' | 'heightMm
 export type CutList = Record<string, number>;
 
 export function readReferenceDoors(filePath: string): ReferenceDoor[] {
-  const lines = readFileSync(filePath, 'utf8').split('\n');
-  return lines.flatMap((line, index) => {
-    if (line.trim() === '') return [];
-    try {
-      return [referenceDoorSchema.parse(JSON.parse(line.trim()))];
-    } catch (error) {
-      const cause = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-      throw new Error(`Line ${index + 1} of ${filePath} is not a reference door: ${cause}`);
-    }
+  return readJsonLines(filePath, 'reference door', (value) => {
+    const { data, error } = referenceDoorSchema.safeParse(value);
+    if (error) throw new Error(z.prettifyError(error));
+    return data;
   });
 }
 

@@ -1,12 +1,10 @@
-import path from 'node:path';
-
+import { resolvePathArgument } from '../commandLine';
 import { loadLibrary } from './loadLibrary';
 import { findDifferences, readReferenceDoors, REFERENCE_DOORS_PATH } from './referenceDoors';
 
 /** Prints each difference, and returns whether every door matched. */
 function verifyLibrary(filePath: string): boolean {
   const doors = readReferenceDoors(filePath);
-  if (doors.length === 0) throw new Error(`${filePath} holds no door.`);
   const library = loadLibrary();
   let matchCount = 0;
   for (const door of doors) {
@@ -21,11 +19,7 @@ function verifyLibrary(filePath: string): boolean {
 }
 
 try {
-  // npm runs scripts in the project's root, and keeps the caller's directory in INIT_CWD.
-  const filePath = path.resolve(
-    process.env.INIT_CWD ?? '.',
-    process.argv[2] ?? REFERENCE_DOORS_PATH,
-  );
+  const filePath = resolvePathArgument(process.argv[2] ?? REFERENCE_DOORS_PATH);
   process.exitCode = verifyLibrary(filePath) ? 0 : 1;
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
