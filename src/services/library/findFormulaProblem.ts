@@ -6,7 +6,12 @@ import {
   getTypicalSize,
   type FormulaOutcome,
 } from '../calculation/door';
-import { catchFormulaError, FormulaError, parseFormula } from '../calculation/formula';
+import {
+  catchFormulaError,
+  FormulaError,
+  isValidFormulaName,
+  parseFormula,
+} from '../calculation/formula';
 import type { FileProblem } from './fileProblems';
 import type { SystemFile } from './systemFile';
 
@@ -50,7 +55,12 @@ function listOutcomes(
 
 function findModelProblem(model: DoorModelInput, system: ProfileSystemInput): FileProblem | null {
   const definitions = [...system.constants, ...model.parameters, ...model.variables];
-  const [name] = findDuplicateNames(definitions.map((definition) => definition.name));
+  const names = definitions.map((definition) => definition.name);
+  const invalidName = names.find((name) => !isValidFormulaName(name));
+  if (invalidName !== undefined) {
+    return { code: 'invalidField', path: invalidName, recordName: model.name, reason: 'invalid' };
+  }
+  const [name] = findDuplicateNames(names);
   if (name !== undefined) return { code: 'duplicateName', recordName: model.name, name };
 
   const hasRealValues = getMissingConstants(model, system).length === 0;

@@ -120,6 +120,12 @@ describe('findFormulaProblem', () => {
     expect(findProblem({ variables })).toMatchObject({ code: 'duplicateName', name: 'GAP' });
   });
 
+  test('finds a name that the Door form could not hold', () => {
+    const variables = [{ name: 'constructor', label: '', expr: 'W' }];
+
+    expect(findProblem({ variables })).toMatchObject({ code: 'invalidField', path: 'constructor' });
+  });
+
   test('checks the formulas of a calibration', () => {
     const calibration = { measurementExpr: 'W - gap', valueExpr: 'W - (measured' };
 
