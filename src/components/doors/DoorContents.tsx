@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useLanguage } from '../../hooks/useLanguage';
 import type { CatalogSnapshot, CutPart, DoorResult } from '../../services/api/records';
-import { getProfileLabel } from '../../services/calculation/door';
+import { getGlassLabel, getProfileLabel } from '../../services/calculation/door';
 import {
   formatAngles,
   formatPlainDecimal,
@@ -74,7 +74,7 @@ export function PaneSection({ result }: { result: DoorResult }): ReactElement | 
                 key={index}
                 name={pane.partName}
                 caption={joinDetails([
-                  glassType?.name ?? t('doors.options.noGlass'),
+                  glassType ? getGlassLabel(glassType) : t('doors.options.noGlass'),
                   formatArea([pane]),
                 ])}
                 size={formatSize(pane)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { ProfileSystemInput } from '../../services/api/records';
+import { getGlassLabel } from '../../services/calculation/door';
 import { listSelectable } from '../../services/catalog/listing';
 import type { DoorFormValues } from '../../services/doors/formSchema';
 import { formatMoney, formatPlainDecimal } from '../../utils';
@@ -33,9 +34,9 @@ export function MaterialFields(props: MaterialFieldsProps): ReactElement {
         : undefined,
     }));
   const glassOptions = listSelectable(Object.values(glassTypes), values.glassTypeId).map(
-    ({ id, name, pricePerM2 }) => ({
+    ({ id, name, thicknessMm, pricePerM2 }) => ({
       value: id,
-      label: name,
+      label: getGlassLabel({ name, thicknessMm }),
       description:
         pricePerM2 === null ? t('catalog.noPrice') : `${formatMoney(pricePerM2, language)}/m²`,
     }),

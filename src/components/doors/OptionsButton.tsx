@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCatalog } from '../../hooks/useCatalog';
+import { getGlassLabel } from '../../services/calculation/door';
 import type { DoorFormValues } from '../../services/doors/formSchema';
 import type { ModelOptions } from '../../services/doors/modelOptions';
 import { joinDetails } from '../../utils';
@@ -20,7 +21,8 @@ export function OptionsButton({ values, modelOptions, onPress }: OptionsButtonPr
   const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
   const { glassTypes, accessorySets } = useCatalog();
-  const glassName = glassTypes[values.glassTypeId ?? '']?.name ?? t('doors.options.noGlass');
+  const glassType = glassTypes[values.glassTypeId ?? ''];
+  const glassName = glassType ? getGlassLabel(glassType) : t('doors.options.noGlass');
   const hardwareName =
     accessorySets[values.accessorySetId ?? '']?.name ?? t('doors.options.noHardware');
   const title = joinDetails([

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { CatalogSnapshot, CutPart, Pane } from '../../services/api/records';
-import { getProfileLabel, type SizeChange } from '../../services/calculation/door';
+import { getGlassLabel, getProfileLabel, type SizeChange } from '../../services/calculation/door';
 import { formatAngles, formatSize } from '../../utils';
 import { Column, Icon, Row, Text } from '../ui';
 
@@ -26,7 +26,7 @@ function listTexts(item: CutPart | Pane, snapshots: readonly CatalogSnapshot[]):
   const glassType = snapshots
     .flatMap(({ glassTypes }) => glassTypes)
     .find(({ id }) => id === item.glassTypeId);
-  return [formatSize(item), `×${item.count}`, glassType?.name ?? ''];
+  return [formatSize(item), `×${item.count}`, glassType ? getGlassLabel(glassType) : ''];
 }
 
 /** Always gives the size, and of the rest only what differs from `otherTexts`. */

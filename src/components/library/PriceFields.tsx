@@ -3,6 +3,7 @@ import type { FieldPath, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Catalog } from '../../services/calculation/catalog';
+import { getGlassLabel } from '../../services/calculation/door';
 import type { PriceTexts } from '../../services/library/importForm';
 import type { MissingPrice } from '../../services/library/missingPrices';
 import { joinDetails } from '../../utils/formatMeasures';
@@ -34,7 +35,8 @@ export function PriceFields<Values extends { prices: PriceTexts }, Output>({
   }
 
   function getLabel(price: MissingPrice): string {
-    if (price.kind === 'glass' || price.kind === 'accessory') return price.record.name;
+    if (price.kind === 'glass') return getGlassLabel(price.record);
+    if (price.kind === 'accessory') return price.record.name;
     const { code, name, material, systemId } = price.record;
     const words = price.kind === 'pricePerKg' ? [t(`catalog.materials.${material}`)] : [code, name];
     return joinDetails([...words, hasSeveralSystems && systems[systemId]?.name]);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '../../hooks/useCatalog';
 import type { CutAngle, PartRule } from '../../services/api/records';
-import { createModelScope } from '../../services/calculation/door';
+import { createModelScope, getGlassLabel } from '../../services/calculation/door';
 import { listSelectable, listSystemRecords } from '../../services/catalog/listing';
 import { createRuleSchema, RULE_FORMULA_FIELDS } from '../../services/catalog/modelForm';
 import { joinDetails } from '../../utils/formatMeasures';
@@ -51,16 +51,16 @@ export function RuleSheet({ rule, preview, onDone, onClose }: RuleSheetProps): R
         ({ id, code, name }) => ({ value: id, label: joinDetails([code, name]) }),
       );
     }
-    const records = Object.values<{ id: string; name: string; active: boolean }>(
-      kind === 'glass' ? catalog.glassTypes : catalog.accessories,
+    if (kind === 'accessory') {
+      return listSelectable(Object.values(catalog.accessories), refId).map(({ id, name }) => ({
+        value: id,
+        label: name,
+      }));
+    }
+    const glassOptions = listSelectable(Object.values(catalog.glassTypes), refId).map(
+      (glassType) => ({ value: glassType.id, label: getGlassLabel(glassType) }),
     );
-    const options = listSelectable(records, refId).map(({ id, name }) => ({
-      value: id,
-      label: name,
-    }));
-    return kind === 'glass'
-      ? [{ value: null, label: t('models.rules.doorGlass') }, ...options]
-      : options;
+    return [{ value: null, label: t('models.rules.doorGlass') }, ...glassOptions];
   }
 
   return (

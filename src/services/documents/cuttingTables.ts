@@ -62,7 +62,7 @@ function describeTable(table: CuttingTable, { t, language }: Locale): string {
   ]);
 }
 
-/** Returns the bars of one profile and color, then the cut pieces that changed door and the oversize pieces. */
+/** Returns the bars of one profile and color, then its reassigned, surplus and oversize pieces. */
 export function layOutCuttingTable(table: CuttingTable, locale: Locale): (Box | Table)[] {
   const { t } = locale;
   const title = joinDetails([table.code, table.name, table.color]);
@@ -131,5 +131,15 @@ export function layOutCuttingTable(table: CuttingTable, locale: Locale): (Box | 
       'strong',
     ),
   );
-  return [bars, ...reassignments, oversizePieces];
+  const surpluses = table.surplusPieces.map(({ lengthMm, pieceCount, doorLabel, partName }) =>
+    createText(
+      t('documents.cutting.surplus', {
+        lengthMm,
+        pieceCount,
+        source: joinDetails([doorLabel, partName]),
+      }),
+      'danger',
+    ),
+  );
+  return [bars, ...reassignments, ...surpluses, oversizePieces];
 }

@@ -1,5 +1,5 @@
 import type { DoorInput, ProfileMaterial, ProjectInput, WorkshopInput } from '../api/records';
-import { getProfileLabel } from '../calculation/door';
+import { getGlassLabel, getProfileLabel } from '../calculation/door';
 import { calculateWeightKg, type Materials, summarizeMaterials } from '../calculation/materials';
 import {
   type BarGroup,
@@ -48,10 +48,10 @@ function buildDoorSheet(door: DoorInput): DoorSheet {
       const profile = profiles.find(({ id }) => id === profileId);
       return { ...part, profileLabel: profile ? getProfileLabel(profile) : '' };
     }),
-    panes: door.panes.map(({ glassTypeId, ...pane }) => ({
-      ...pane,
-      glassName: glassTypes.find(({ id }) => id === glassTypeId)?.name ?? '',
-    })),
+    panes: door.panes.map(({ glassTypeId, ...pane }) => {
+      const glassType = glassTypes.find(({ id }) => id === glassTypeId);
+      return { ...pane, glassName: glassType ? getGlassLabel(glassType) : '' };
+    }),
     accessories: door.accessories.map(({ name, unit, quantity }) => ({
       name,
       unit,
@@ -84,7 +84,8 @@ function buildCuttingTables(plans: readonly ProfilePlan[], materials: Materials)
   return plans.flatMap((plan) => {
     const material = materials.profiles.find(({ key }) => key === plan.key);
     if (!material) return [];
-    const { color, stock, yieldPct, offcutMm, reassignedPieces, oversizePieces } = plan;
+    const { color, stock, yieldPct, offcutMm, reassignedPieces, surplusPieces, oversizePieces } =
+      plan;
     return {
       code: material.profile.code,
       name: material.profile.name,
@@ -96,6 +97,7 @@ function buildCuttingTables(plans: readonly ProfilePlan[], materials: Materials)
       yieldPct,
       offcutMm,
       reassignedPieces,
+      surplusPieces,
       oversizePieces,
     };
   });

@@ -7,7 +7,9 @@ import type {
   QuoteRevisionInput,
   WorkshopInput,
 } from '../api/records';
+import { getGlassLabel } from '../calculation/door';
 import { getLineAreaM2, type PricedLine, type ProjectTotals } from '../calculation/pricing';
+import { MAX_NAME_LENGTH } from '../limits';
 
 const NUMBER_SUFFIX_LENGTH = 4;
 
@@ -23,7 +25,7 @@ function buildQuoteLine({ door, price, amount }: PricedLine): QuoteLine {
     color: door.color,
     glassNames: glassTypes
       .filter(({ id }) => door.panes.some((pane) => pane.glassTypeId === id))
-      .map(({ name }) => name),
+      .map((glassType) => getGlassLabel(glassType).slice(0, MAX_NAME_LENGTH)),
     accessorySetName,
     elevation: door.elevation,
     qty: door.qty,

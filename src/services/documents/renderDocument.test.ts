@@ -6,8 +6,10 @@ import {
   buildCatalog,
   buildCutPart,
   buildDoor,
+  buildGlassType,
   buildProfile,
   buildProject,
+  buildSnapshot,
   buildWorkshop,
   TEST_TIME,
 } from '../../../dev/testing/factories';
@@ -119,6 +121,17 @@ describe('the cutting table', () => {
     );
   });
 
+  test('names a cut piece that no longer fits its door', async () => {
+    const records = {
+      doors: [buildDoor({ parts: [buildCutPart({ partName: 'Jamb', lengthMm: 2980 })] })],
+      cutPlans: [buildCutPlan()],
+      cutMarks: [{ planId: 'plan-1', barIndex: 0, isCut: true }],
+    };
+    expect(await renderText('production', records)).toContain(
+      '2990 ×2 đã cắt cho D1 · Jamb: không dùng nữa',
+    );
+  });
+
   test('says which door a piece cut for another now serves', async () => {
     const cutMarks = [{ planId: 'plan-1', barIndex: 0, isCut: true }];
     const records = {
@@ -139,6 +152,17 @@ test('a drawing sheet gives counts per set and in total', async () => {
   const text = await renderText('production', { doors: [buildDoor({ qty: 3, accessories })] });
   expect(text).toContain('Rail F100 45°–45° 1200 2 6');
   expect(text).toContain('Gasket (m) 0,1 0,3');
+});
+
+test.each(DOCUMENT_KINDS)('the %s document states the thickness of the glass', async (kind) => {
+  const glassTypes = [buildGlassType({ name: 'Kính cường lực', thicknessMm: 10 })];
+  const panes = [
+    { glassTypeId: 'glass-1', partName: 'Pane', widthMm: 900, heightMm: 500, count: 1 },
+  ];
+  const text = await renderText(kind, {
+    doors: [buildDoor({ panes, snapshot: buildSnapshot({ glassTypes }) })],
+  });
+  expect(new Set(text.match(/Kính cường lực.{6}/g))).toEqual(new Set(['Kính cường lực 10 mm']));
 });
 
 describe('an order as text', () => {

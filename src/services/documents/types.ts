@@ -67,6 +67,7 @@ export interface CuttingTable {
   barWeightKg: number | null;
   rows: CuttingRow[];
   reassignedPieces: ReassignedPiece[];
+  surplusPieces: CountedPiece[];
   oversizePieces: CountedPiece[];
 }
 

@@ -70,6 +70,7 @@ export const documents: typeof vietnamese = {
     offcut: 'Offcut',
     alreadyCut: 'Cut',
     reassigned: '{{lengthMm}} ×{{pieceCount}} was cut for {{source}}: use it for {{target}}',
+    surplus: '{{lengthMm}} ×{{pieceCount}} was cut for {{source}}: no longer needed',
     oversize: 'WARNING – {{title}}: longer than the {{stockLengthMm}} mm bar, and not in the plan',
   },
   glass: {

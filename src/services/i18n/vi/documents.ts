@@ -73,6 +73,7 @@ export const documents = {
     offcut: 'Dư',
     alreadyCut: 'Đã cắt',
     reassigned: 'Đoạn {{lengthMm}} ×{{pieceCount}} đã cắt cho {{source}}: dùng cho {{target}}',
+    surplus: 'Đoạn {{lengthMm}} ×{{pieceCount}} đã cắt cho {{source}}: không dùng nữa',
     oversize: 'CHÚ Ý – {{title}}: đoạn cắt dài hơn cây {{stockLengthMm}} mm, không có trong sơ đồ',
   },
   glass: {
