@@ -15,7 +15,7 @@ import { getModelOptions } from '../../services/doors/modelOptions';
 import { previewDoor } from '../../services/doors/previewDoor';
 import { MAX_DOOR_QUANTITY } from '../../services/limits';
 import { joinDetails } from '../../utils';
-import { Button, FormStepper, IconButton, Row, Screen, spacing } from '../ui';
+import { Button, FormStepper, IconButton, Row, Screen, spacing, useConfirm } from '../ui';
 import { DrawingCard } from './DrawingCard';
 import { FormNotices } from './FormNotices';
 import { OptionsButton } from './OptionsButton';
@@ -46,6 +46,7 @@ interface DoorFormProps {
 export function DoorForm(props: DoorFormProps): ReactElement {
   const { project, doors, door, initialRecords, isDeleted } = props;
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const catalog = useCatalog();
   const workshop = useWorkshop();
   const isInProduction = useIsInProduction(project);
@@ -82,9 +83,23 @@ export function DoorForm(props: DoorFormProps): ReactElement {
     else if (errors.priceOverride || errors.note) setSheet('options');
   }
 
+  /** Plans are per color, so a new color leaves the door's cut pieces unused. */
+  async function confirmColor(): Promise<boolean> {
+    if (!isInProduction || !door || door.color === values.color) return true;
+    return confirm({
+      title: t('doors.colorChange.title'),
+      message: t('doors.colorChange.message', {
+        before: door.color || t('common.none'),
+        after: values.color || t('common.none'),
+      }),
+      confirmLabel: t('doors.colorChange.confirm'),
+    });
+  }
+
   function submitForm(addsAnother: boolean): Promise<void> {
     return form.handleSubmit(async () => {
       if (!result || preview.pricing?.isOverLimit) return showRefusal();
+      if (!(await confirmColor())) return;
       const changesUnedited = keptResult !== null && keptReason === null;
       const changesProduction = isInProduction && door && findSizeChanges(door, result).length > 0;
       if (changesUnedited || changesProduction) return setSheet('sizeChanges');

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { buildCalculatedDoor, buildModelWithRail } from '../../../dev/testing/calculatedDoors';
-import { buildModel, buildProject, buildRule } from '../../../dev/testing/factories';
+import { buildModel, buildProject, buildRule, buildSystem } from '../../../dev/testing/factories';
 import { buildPlanningSource, storePlans } from '../../../dev/testing/planning';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -150,6 +150,22 @@ describe('a saved door', () => {
     expect(workshop.list('doors')).toMatchObject([{ widthMm: 1200 }]);
     await pressButton('Save new sizes');
     await expectDoors(workshop, [{ widthMm: 1190 }]);
+  });
+
+  it('asks before its color changes in production', async () => {
+    const { workshop } = await openSavedDoor({
+      projects: [buildProject({ status: 'inProduction' })],
+      systems: [buildSystem({ colors: [{ name: 'Brown', surchargePct: 0, active: true }] })],
+    });
+    await pressButton(/^Options:/);
+    await pressButton(/^Color/);
+    fireEvent.press(await screen.findByText('Brown'));
+    await pressButton('Done');
+    await pressButton('Save');
+    expect(await screen.findByText('Change the color during production?')).toBeTruthy();
+    expect(workshop.list('doors')).toMatchObject([{ color: '' }]);
+    await pressButton('Change color');
+    await expectDoors(workshop, [{ color: 'Brown' }]);
   });
 
   it('asks before a length changes once a bar is cut, whatever the status', async () => {

@@ -108,6 +108,12 @@ export const doors: typeof vietnamese = {
     deleteInProduction: 'The project is in production: pieces already cut for it will be spare.',
     deleted: '{{label}} deleted',
   },
+  colorChange: {
+    title: 'Change the color during production?',
+    message:
+      'From {{before}} to {{after}}. Pieces already cut for this door will be planned again.',
+    confirm: 'Change color',
+  },
   sizeChanges: {
     productionTitle: 'Change sizes during production?',
     productionMessage: 'Pieces already cut and glass already ordered may no longer fit.',

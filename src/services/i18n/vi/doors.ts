@@ -106,6 +106,11 @@ export const doors = {
     deleteInProduction: 'Công trình đang sản xuất: các thanh đã cắt cho cửa này sẽ bị thừa.',
     deleted: 'Đã xóa {{label}}',
   },
+  colorChange: {
+    title: 'Đổi màu khi đang sản xuất?',
+    message: 'Từ {{before}} sang {{after}}. Các đoạn đã cắt cho cửa này sẽ được xếp cắt lại.',
+    confirm: 'Đổi màu',
+  },
   sizeChanges: {
     productionTitle: 'Đổi kích thước khi đang sản xuất?',
     productionMessage: 'Thanh đã cắt và kính đã đặt theo kích thước cũ có thể không dùng được.',
