@@ -3,7 +3,6 @@ import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 
@@ -11,6 +10,7 @@ import { deviceFiles } from './deviceFiles';
 import { deviceImages } from './deviceImages';
 import { openSocket } from './openSocket';
 import type { Services } from './services';
+import { subscribeToNetwork } from './subscribeToNetwork';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -23,10 +23,7 @@ export function createDeviceServices(apiUrl: string): Services {
       setItem: SecureStore.setItemAsync,
       removeItem: SecureStore.deleteItemAsync,
     },
-    subscribeToNetwork: (listener) => {
-      const subscription = addNetworkStateListener((state) => listener(state.isConnected === true));
-      return () => subscription.remove();
-    },
+    subscribeToNetwork,
     subscribeToForeground: (listener) => {
       const subscription = AppState.addEventListener('change', (state) => {
         if (state === 'active') listener();
