@@ -22,7 +22,7 @@ it('rejects when the print job fails', async () => {
   });
 });
 
-it('renders A4 pages into a file with the given name', async () => {
+it('renders A4 pages at a fixed text size into a file with the given name', async () => {
   const printed = await deviceFiles.createTextFile({
     text: '%PDF',
     name: 'uuid.pdf',
@@ -31,7 +31,7 @@ it('renders A4 pages into a file with the given name', async () => {
   printToFileAsync.mockResolvedValue({ uri: printed.uri });
   const pdf = await deviceFiles.createPdf({ html: '<p>Báo giá</p>', name: 'bao-gia.pdf' });
   expect(printToFileAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ width: 595, height: 842 }),
+    expect.objectContaining({ width: 595, height: 842, textZoom: 100 }),
   );
   expect(pdf.uri).toMatch(/\/exports\/bao-gia\.pdf$/);
 });

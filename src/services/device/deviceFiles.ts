@@ -10,6 +10,8 @@ import type { FileService } from './services';
 const A4_PAGE_PT = { width: 595, height: 842 };
 /** iOS applies these margins. Android applies the documents' equal `@page` margins instead. */
 const PAGE_MARGINS_PT = { top: 36, right: 36, bottom: 36, left: 36 };
+/** Android otherwise scales the text by the system font size, which overflows the pages. */
+const TEXT_ZOOM_PCT = 100;
 /** iOS rejects with this code when the user closes the print dialog. */
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
@@ -19,7 +21,12 @@ function isPrintCancellation(error: unknown): boolean {
 
 export const deviceFiles: FileService = {
   async createPdf({ html, name }) {
-    const printed = await printToFileAsync({ html, ...A4_PAGE_PT, margins: PAGE_MARGINS_PT });
+    const printed = await printToFileAsync({
+      html,
+      ...A4_PAGE_PT,
+      margins: PAGE_MARGINS_PT,
+      textZoom: TEXT_ZOOM_PCT,
+    });
     // The share sheet shows the file's own name, and expo-print names it with a UUID.
     const file = new File(ensureExportDirectory(), name);
     await new File(printed.uri).move(file, { overwrite: true });
