@@ -10,6 +10,7 @@ import { createTextSchema } from '../../services/forms';
 import { newWorkshopSchema } from '../../services/settings/settingsForms';
 import {
   ActionMenu,
+  ASCII_INPUT_PROPS,
   Banner,
   Button,
   FormNumberField,
@@ -78,8 +79,8 @@ export function WorkshopSetupScreen(): ReactElement {
           label={t('auth.setup.inviteCode')}
           hint={t('auth.setup.inviteCodeHint')}
           size="large"
+          {...ASCII_INPUT_PROPS}
           autoCapitalize="characters"
-          autoCorrect={false}
           onSubmit={submitJoin}
         />
       ) : (

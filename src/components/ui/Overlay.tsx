@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {
+  AccessibilityInfo,
   Animated,
   BackHandler,
   Keyboard,
@@ -33,6 +34,8 @@ export function Overlay(props: OverlayProps): ReactElement {
   const requestClose = useEffectEvent(props.onRequestClose);
 
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  // Phones do not announce the dialog role.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(props.label), [props.label]);
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

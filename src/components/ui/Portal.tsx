@@ -56,13 +56,17 @@ export function PortalHost({ children, renderTopLayer }: PortalHostProps): React
   );
 }
 
-/** Renders `children` in the `PortalHost`, where only the contexts above the host are available. */
+/**
+ * Renders `children` in the `PortalHost`, where only the contexts above the host are available.
+ * New props arrive one commit late, so a text input must keep its value inside `children`, as the
+ * form fields do. Otherwise React Native restores the old text, which ends a Telex composition.
+ */
 export function Portal({ children }: { children: ReactElement }): null {
   const setLayer = useContext(PortalContext);
   const id = useId();
   if (!setLayer) throw new Error('Portal requires a PortalHost ancestor.');
 
-  // A layout effect updates the layer in the same frame, which a controlled input needs.
+  // A layout effect updates the layer in the same frame.
   useLayoutEffect(() => setLayer(id, children), [setLayer, id, children]);
   useLayoutEffect(() => () => setLayer(id, null), [setLayer, id]);
   return null;

@@ -7,7 +7,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useFieldStyles } from './FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { MIN_TOUCH_SIZE, spacing, useTheme } from './theme';
+import { MIN_TOUCH_SIZE, spacing } from './theme';
+import { useKeyboardProps } from './useKeyboardProps';
 
 interface SearchFieldProps {
   value: string;
@@ -24,7 +25,7 @@ export function SearchField({
   autoFocus,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const keyboardProps = useKeyboardProps('search');
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -38,12 +39,10 @@ export function SearchField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         placeholder={placeholder}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.primary}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
-        returnKeyType="search"
+        {...keyboardProps}
         style={[fieldStyles.input, styles.input]}
       />
       {value !== '' && (

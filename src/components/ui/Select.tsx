@@ -26,6 +26,22 @@ interface OptionSheetProps<Value> extends Omit<ChoiceProps<Value>, 'value'> {
   onClose: () => void;
 }
 
+/** Holds the typed text inside the sheet, as `Portal` requires of a controlled input. */
+function OptionSearchField({ onSearch }: { onSearch: (query: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  return (
+    <SearchField
+      value={text}
+      placeholder={t('common.search')}
+      onChangeText={(nextText) => {
+        setText(nextText);
+        onSearch(nextText);
+      }}
+    />
+  );
+}
+
 /** The option list of a `Select`. Mount it while it is open. */
 export function OptionSheet<Value>({
   label,
@@ -46,11 +62,7 @@ export function OptionSheet<Value>({
       title={label}
       onClose={onClose}
       isFullHeight={hasSearch}
-      toolbar={
-        hasSearch && (
-          <SearchField value={query} onChangeText={setQuery} placeholder={t('common.search')} />
-        )
-      }
+      toolbar={hasSearch && <OptionSearchField onSearch={setQuery} />}
     >
       {options.length === 0 && (
         <Text color="textMuted" style={styles.emptyMessage}>

@@ -8,6 +8,7 @@ import { FieldMessage, useFieldStyles } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { fontFamilies, spacing } from './theme';
+import { useKeyboardProps } from './useKeyboardProps';
 
 export interface StepperProps {
   label: string;
@@ -34,6 +35,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
+  const keyboardProps = useKeyboardProps('done');
   const count = Number.parseInt(value, 10) || 0;
 
   function addToCount(step: number): void {
@@ -56,7 +58,7 @@ export function Stepper({
             value={value}
             onChangeText={onChangeText}
             inputMode="numeric"
-            returnKeyType="done"
+            {...keyboardProps}
             selectTextOnFocus
             style={[fieldStyles.input, styles.input]}
           />

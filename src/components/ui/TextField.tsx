@@ -21,8 +21,9 @@ import { FieldMessage, useFieldStyles } from './FieldFrame';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { fontFamilies, useTheme } from './theme';
+import { useKeyboardProps } from './useKeyboardProps';
 
-/** For formulas and their names. These keyboards bypass Telex, which turns `w` into `ư`. */
+/** For formulas, their names and codes. These keyboards bypass Telex, which turns `w` into `ư`. */
 export const ASCII_INPUT_PROPS = {
   keyboardType: Platform.OS === 'ios' ? 'ascii-capable' : 'visible-password',
   autoCapitalize: 'none',
@@ -59,7 +60,8 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
+  const keyboardProps = useKeyboardProps(inputProps.returnKeyType);
   const fieldStyles = useFieldStyles();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -90,9 +92,9 @@ export function TextField({
             <TextInput
               ref={inputRef}
               aria-label={label}
-              placeholderTextColor={colors.textMuted}
-              cursorColor={colors.primary}
-              keyboardAppearance={isDark ? 'dark' : 'light'}
+              // VoiceOver has no live regions, so it reads the error when the field gains focus.
+              accessibilityHint={error ?? hint}
+              {...keyboardProps}
               {...inputProps}
               onFocus={(event) => {
                 setIsFocused(true);
