@@ -26,6 +26,8 @@ export async function renderApp({
 }: RenderAppOptions = {}): Promise<FakeWorkshopSetup> {
   const setup = await setUpFakeWorkshop(options);
   prepare?.(setup);
+  // Sync, storage and FlashList update on real timers, which no `act` scope can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(
     <ServicesProvider services={setup.services}>
       <ExpoRoot context={getMockContext('app')} location={location} />

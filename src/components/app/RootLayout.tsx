@@ -10,7 +10,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { LanguageProvider } from '../../hooks/useLanguage';
 import { useSession } from '../../hooks/useSession';
 import { fontAssets, UiProvider } from '../ui';
-import { useStackOptions } from './useStackOptions';
+import { NavigationThemeProvider } from './NavigationThemeProvider';
 
 function createQueryClient(): QueryClient {
   // Screens offer their own Retry, and nothing outlives its screen, so no reply reaches the next user.
@@ -26,7 +26,6 @@ function RootStack(): ReactElement | null {
   const { status } = useSession();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const getErrorMessage = useErrorMessage();
-  const stackOptions = useStackOptions();
   const isStarted = status !== 'restoring' && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -37,7 +36,7 @@ function RootStack(): ReactElement | null {
   return (
     <UiProvider getErrorMessage={getErrorMessage}>
       <StatusBar style="auto" />
-      <Stack screenOptions={stackOptions}>
+      <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={status === 'ready' || status === 'loading'}>
           <Stack.Screen name="(workshop)" />
         </Stack.Protected>
@@ -62,7 +61,9 @@ export function RootLayout(): ReactElement {
     <LanguageProvider>
       <StoreProvider>
         <QueryClientProvider client={queryClient}>
-          <RootStack />
+          <NavigationThemeProvider>
+            <RootStack />
+          </NavigationThemeProvider>
         </QueryClientProvider>
       </StoreProvider>
     </LanguageProvider>

@@ -25,7 +25,6 @@ export function TabLayout(): ReactElement {
     <Tabs
       screenOptions={{
         headerShown: false,
-        sceneStyle: { backgroundColor: colors.background },
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16 },

@@ -8,7 +8,6 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { SyncTimeoutToast } from '../sync/SyncTimeoutToast';
 import { ScreenBannerContext } from '../ui';
 import { FirstSyncScreen } from './FirstSyncScreen';
-import { useStackOptions } from './useStackOptions';
 
 const SYNC_BANNER = <SyncBanner />;
 
@@ -20,11 +19,10 @@ function LogoPrefetch(): null {
 
 export function WorkshopLayout(): ReactElement {
   const { status } = useSession();
-  const stackOptions = useStackOptions();
   if (status !== 'ready') return <FirstSyncScreen />;
   return (
     <ScreenBannerContext value={SYNC_BANNER}>
-      <Stack screenOptions={stackOptions} />
+      <Stack screenOptions={{ headerShown: false }} />
       <SyncTimeoutToast />
       <LogoPrefetch />
     </ScreenBannerContext>

@@ -1,8 +1,0 @@
-import type { NativeStackNavigationOptions } from 'expo-router';
-
-import { useTheme } from '../ui';
-
-export function useStackOptions(): NativeStackNavigationOptions {
-  const { colors } = useTheme();
-  return { headerShown: false, contentStyle: { backgroundColor: colors.background } };
-}
