@@ -10,6 +10,7 @@ import type { PartRule } from '../../services/api/records';
 import {
   createModelScope,
   evaluateModel,
+  getGlassLabel,
   getProfileLabel,
   type RuleOutcome,
 } from '../../services/calculation/door';
@@ -77,7 +78,8 @@ export function PartsTab({ preview, onChange }: EditorTabProps): ReactElement {
 
   function describeRule({ kind, refId, lengthExpr, countExpr }: PartRule): string {
     const id = refId ?? '';
-    if (kind === 'glass') return catalog.glassTypes[id]?.name ?? t('models.rules.doorGlass');
+    const glassType = catalog.glassTypes[id];
+    if (kind === 'glass') return glassType ? getGlassLabel(glassType) : t('models.rules.doorGlass');
     if (kind === 'accessory') return joinDetails([catalog.accessories[id]?.unit, countExpr]);
     const profile = catalog.profiles[id];
     return joinDetails([profile && getProfileLabel(profile), lengthExpr]);

@@ -46,6 +46,28 @@ it("takes the last door's color, glass and hardware", () => {
   expect(createValues(doorModel, choices)).toMatchObject(choices);
 });
 
+it("prefers the project's color and glass to those last used in another project", () => {
+  const lastChoices = rememberChoices(
+    null,
+    buildDoorSpec({ color: 'Grey', glassTypeId: 'priced' }),
+    doorModel,
+  );
+  const choices = { color: 'Brown', glassTypeId: 'laminated' };
+  const doors = [buildDoorSpec({ modelId: 'door', ...choices })];
+  expect(
+    createFormValues({ model: doorModel, system }, { catalog, doors, lastChoices }),
+  ).toMatchObject(choices);
+});
+
+it("returns to a system's color after a door of another system", () => {
+  const doors = [
+    buildDoorSpec({ modelId: 'door', color: 'Brown' }),
+    buildDoorSpec({ modelId: 'model-of-another-system', color: 'Grey' }),
+  ];
+  const context = { catalog, doors, lastChoices: null };
+  expect(createFormValues({ model: doorModel, system }, context).color).toBe('Brown');
+});
+
 it("does not put a door's hardware on a window", () => {
   expect(createValues(windowModel, { accessorySetId: 'premium' }).accessorySetId).toBe('rollers');
 });
@@ -56,6 +78,12 @@ it('does not remember a door without hardware', () => {
 
 it('drops a remembered glass type that became inactive', () => {
   expect(createValues(doorModel, { glassTypeId: 'inactive' }).glassTypeId).toBe('priced');
+});
+
+it("keeps the model's hardware after that set became inactive", () => {
+  const accessorySets = { hinges: buildAccessorySet({ id: 'hinges', active: false }) };
+  const context = { catalog: { ...catalog, accessorySets }, doors: [], lastChoices: null };
+  expect(createFormValues({ model: doorModel, system }, context).accessorySetId).toBe('hinges');
 });
 
 it('keeps typed sizes and a typed label when the model changes', () => {

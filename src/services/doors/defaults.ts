@@ -23,7 +23,7 @@ export type LastChoices = z.infer<typeof lastChoicesSchema>;
 export interface DefaultsContext {
   catalog: Catalog;
   /** The project's other doors, in list order. */
-  doors: readonly Pick<DoorSpec, 'label' | 'modelId'>[];
+  doors: readonly Pick<DoorSpec, 'label' | 'modelId' | 'color' | 'glassTypeId'>[];
   lastChoices: LastChoices | null;
 }
 
@@ -78,6 +78,11 @@ export function applyModel(
   const { hasGlass, hasDirection } = getModelOptions(records);
   const isLabelSuggested =
     values.label === '' || values.label === suggestLabel(values.modelId, doors, catalog);
+  // The project's own doors come first, because `lastChoices` may be from another house.
+  const lastDoor = doors[doors.length - 1];
+  const lastSystemDoor = [...doors]
+    .reverse()
+    .find(({ modelId }) => catalog.models[modelId]?.systemId === model.systemId);
   return {
     ...values,
     modelId: model.id,
@@ -85,14 +90,23 @@ export function applyModel(
     parameters: Object.fromEntries(
       model.parameters.map(({ name }) => [name, values.parameters[name] ?? '']),
     ),
-    color: chooseColor(records, [values.color, lastChoices?.color]),
-    glassTypeId: hasGlass
-      ? chooseGlassTypeId(catalog, [values.glassTypeId, lastChoices?.glassTypeId])
-      : null,
-    accessorySetId: findActiveId(catalog.accessorySets, [
-      lastChoices?.accessorySetIds[getHardwareKey(model)],
-      model.defaultAccessorySetId,
+    color: chooseColor(records, [
+      values.color,
+      lastSystemDoor?.color,
+      lastDoor?.color,
+      lastChoices?.color,
     ]),
+    glassTypeId: hasGlass
+      ? chooseGlassTypeId(catalog, [
+          values.glassTypeId,
+          lastDoor?.glassTypeId,
+          lastChoices?.glassTypeId,
+        ])
+      : null,
+    // A model keeps an inactive default set, or its doors would be priced without hardware.
+    accessorySetId:
+      findActiveId(catalog.accessorySets, [lastChoices?.accessorySetIds[getHardwareKey(model)]]) ??
+      model.defaultAccessorySetId,
     opensInward: hasDirection && values.opensInward,
   };
 }
