@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Door, Project, ProjectStatus } from '../services/api/records';
 import { MAX_NAME_LENGTH } from '../services/limits';
 import { duplicateProject } from '../services/projects/duplicateProject';
+import { truncateText } from '../utils';
 import { useEdits } from './useEdits';
 import { useServices } from './useServices';
 
@@ -24,7 +25,10 @@ export function useProjectActions(project: Project): ProjectActions {
         { kind: 'projects', record: { ...project, status }, baseRevision: project.revision },
       ]),
     saveDuplicate: async (doors) => {
-      const name = t('projects.actions.copyName', { name: project.name }).slice(0, MAX_NAME_LENGTH);
+      const name = truncateText(
+        t('projects.actions.copyName', { name: project.name }),
+        MAX_NAME_LENGTH,
+      );
       const copy = duplicateProject({ project, doors, name, createId });
       await saveRecords([
         { kind: 'projects', record: copy.project, baseRevision: null },

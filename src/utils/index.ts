@@ -10,4 +10,5 @@ export {
   parseMoney,
   parseWholeNumber,
 } from './parseNumber';
+export { removeUnprintableCharacters, truncateText } from './text';
 export { yieldToEventLoop } from './yieldToEventLoop';

@@ -9,6 +9,7 @@ import {
   createProfile,
 } from '../../services/catalog/newRecords';
 import { MAX_NAME_LENGTH } from '../../services/limits';
+import { truncateText } from '../../utils';
 import type { CatalogSection, SupplySection } from './catalogSections';
 
 /** What a form opens with. `baseRevision` is null for a new record. */
@@ -71,7 +72,7 @@ export function createSectionDraft(
 }
 
 export function getCopyName(name: string, t: TFunction): string {
-  return t('catalog.copyName', { name }).slice(0, MAX_NAME_LENGTH);
+  return truncateText(t('catalog.copyName', { name }), MAX_NAME_LENGTH);
 }
 
 export function getDraftTitle(draft: Draft, t: TFunction): string {

@@ -21,3 +21,7 @@ it('skips a label that is in use', () => {
 it('numbers the copy of a label without a number', () => {
   expect(getNextLabel('Cổng', buildDoors('door', 'Cổng'))).toBe('Cổng 2');
 });
+
+it('shortens the copy of a label of the maximum length', () => {
+  expect(getNextLabel('a'.repeat(200), [])).toBe(`${'a'.repeat(198)} 2`);
+});

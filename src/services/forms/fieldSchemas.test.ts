@@ -92,3 +92,23 @@ it('reads back every decimal that a field shows', () => {
 it('reads back a measure whose three decimals look like thousands', () => {
   expect(createMeasureSchema().parse(formatFieldNumber('measure', 1.125, 'vi'))).toBe(1.125);
 });
+
+it.each([
+  ['NUL', 'Nhà\0 A', 'Nhà A'],
+  ['a control character that the server trims', 'Nhà A\x85', 'Nhà A'],
+  ['half of an emoji', 'Nhà A \ud83d', 'Nhà A'],
+])('removes %s from text', (_description, text, expected) => {
+  expect(createTextSchema().parse(text)).toBe(expected);
+});
+
+it('keeps emoji and line breaks in text', () => {
+  expect(createTextSchema().parse('Nhà A 🏠\nTầng 2')).toBe('Nhà A 🏠\nTầng 2');
+});
+
+it('accepts an amount of 10¹⁵', () => {
+  expect(createMoneySchema().parse('1.000.000.000.000.000')).toBe(1e15);
+});
+
+it('refuses an amount past 10¹⁵, and names the limit', () => {
+  expect(getErrorText(createMoneySchema(), '1.000.000.000.000.001')).toContain('1000000000000000');
+});

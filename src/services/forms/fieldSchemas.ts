@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { hasThousandsGrouping, parseDecimal, toFraction } from '../../utils';
+import {
+  hasThousandsGrouping,
+  parseDecimal,
+  removeUnprintableCharacters,
+  toFraction,
+} from '../../utils';
 import {
   MAX_AMOUNT_VND,
   MAX_MARKUP_PCT,
@@ -99,13 +104,14 @@ export function allowBlank(schema: NumberSchema): z.ZodType<number | null, strin
     .pipe(schema.nullable());
 }
 
-/** Trims the text and normalizes it to NFC. */
+/** Gives the text as the server stores it: printable, trimmed and in NFC. */
 export function createTextSchema({
   isRequired = false,
   maxLength = MAX_NAME_LENGTH,
 } = {}): z.ZodString {
   return z
     .string()
+    .overwrite(removeUnprintableCharacters)
     .trim()
     .normalize('NFC')
     .min(isRequired ? 1 : 0, createFieldError('common.validation.required'))

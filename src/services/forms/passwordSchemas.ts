@@ -9,6 +9,7 @@ export const currentPasswordSchema = z
 
 export const newPasswordSchema = z
   .string()
+  .normalize('NFC')
   .min(
     MIN_PASSWORD_LENGTH,
     createFieldError('auth.passwordTooShort', { min: MIN_PASSWORD_LENGTH }),

@@ -77,6 +77,11 @@ describe('parts', () => {
     ]);
   });
 
+  it('refuses a count of panes that no project can hold', () => {
+    const { errors } = calculate({ rules: [{ ...GLASS_RULE, countExpr: 'W*W*W*2' }] });
+    expect(errors).toEqual([{ code: 'invalidPart', partName: 'Rail' }]);
+  });
+
   it('refuses a part whose profile is not in the catalog', () => {
     expect(calculate({ rules: [{ refId: 'deleted' }] }).errors).toEqual([
       { code: 'missingPartRecord', partName: 'Rail' },

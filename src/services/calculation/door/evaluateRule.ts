@@ -1,6 +1,6 @@
 import { roundHalfUp, type Fraction } from '../../../utils';
 import type { PartRule } from '../../api/records';
-import { MAX_MEASURE_DECIMALS } from '../../limits';
+import { MAX_MEASURE_DECIMALS, MAX_PIECES_PER_PROJECT } from '../../limits';
 import {
   catchFormulaError,
   checkFormula,
@@ -20,7 +20,7 @@ export interface FormulaOutcome {
 
 export interface RuleOutcome {
   rule: PartRule;
-  /** `invalid`: a size is not positive, or the count is negative or wrongly fractional. */
+  /** `invalid`: a size is not positive, or the count is negative, huge or wrongly fractional. */
   status: 'included' | 'omitted' | 'invalid' | 'formulaError';
   count: FormulaOutcome;
   length: FormulaOutcome;
@@ -53,7 +53,8 @@ function getStatus(
   if (count instanceof FormulaError) return 'formulaError';
   if (count.equals(0)) return 'omitted';
   if (sizes.some(({ error }) => error)) return 'formulaError';
-  const isCountValid = count.gt(0) && (rule.kind === 'accessory' || count.equals(count.floor()));
+  const isPieceCount = count.equals(count.floor()) && count.lte(MAX_PIECES_PER_PROJECT);
+  const isCountValid = count.gt(0) && (rule.kind === 'accessory' || isPieceCount);
   const areSizesValid = sizes.every(
     ({ value }) => value === null || (value > 0 && value <= MAX_PART_LENGTH_MM),
   );
