@@ -39,3 +39,9 @@ it('ignores the draft of a new door that was saved before the app closed', () =>
     values: { widthMm: '' },
   });
 });
+
+it('restores only the typed fields of an edit, over a width that was saved since', () => {
+  const storedDraft = { ...editDraft, values: { ...editDraft.values, note: 'Cửa sau' } };
+  const { draft } = open({ storedDraft, door: { ...door, widthMm: 1400, revision: 9 } });
+  expect(draft.values).toMatchObject({ note: 'Cửa sau', widthMm: '1400' });
+});

@@ -24,6 +24,16 @@ export function isUnsavedDraft(
   return draft !== null && !doors.some(({ id }) => id === draft.doorId);
 }
 
+/** Keeps only the fields that the user changed, so that an old draft reverts no later edit. */
+function rebaseDraft(draft: DoorDraft, currentValues: DoorFormValues): DoorDraft {
+  const { initialValues } = draft;
+  const changedEntries = Object.entries(draft.values).filter(
+    ([name, value]) => !areFormValuesEqual({ ...initialValues, [name]: value }, initialValues),
+  );
+  const values = { ...currentValues, ...Object.fromEntries(changedEntries) };
+  return { ...draft, initialValues: currentValues, values };
+}
+
 interface OpenDraftInput extends DefaultsContext {
   storedDraft: DoorDraft | null;
   /** The door to edit, or null for a new one. */
@@ -40,11 +50,12 @@ export function openDraft(input: OpenDraftInput): { draft: DoorDraft; isRestored
   const { storedDraft, door, records } = input;
   if (door) {
     const draft = createEditDraft(door, input.language);
+    const restoredDraft = storedDraft && rebaseDraft(storedDraft, draft.values);
     const isRestored =
-      storedDraft !== null &&
-      findModelRecords(input.catalog, storedDraft.values.modelId) !== null &&
-      !areFormValuesEqual(storedDraft.values, draft.values);
-    return { draft: isRestored ? storedDraft : draft, isRestored };
+      restoredDraft !== null &&
+      findModelRecords(input.catalog, restoredDraft.values.modelId) !== null &&
+      !areFormValuesEqual(restoredDraft.values, draft.values);
+    return { draft: isRestored ? restoredDraft : draft, isRestored };
   }
   if (isUnsavedDraft(storedDraft, input.doors)) {
     const values = applyModel(storedDraft.values, records, input);
