@@ -1,6 +1,6 @@
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildGlassType, buildModel, buildSystem } from '../../../dev/testing/factories';
+import { buildGlassType, buildModel, buildRule, buildSystem } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -110,6 +110,13 @@ describe('Model editor', () => {
     await waitFor(() =>
       expect(workshop.find('models', 'model-1').rules).toMatchObject([{ partName: 'Jamb' }]),
     );
+  });
+
+  it('refuses a 201st part, and names the limit', async () => {
+    const rules = Array.from({ length: 200 }, (_, index) => buildRule({ id: `rule-${index}` }));
+    await renderApp({ location: '/models/model-1', records: { models: [buildModel({ rules })] } });
+    fireEvent.press(await screen.findByText('Add pane'));
+    expect(await screen.findByText('A model can have at most 200 parts.')).toBeOnTheScreen();
   });
 
   it('drops the mullions with the transom', async () => {
