@@ -66,7 +66,7 @@ export const DoorRow = memo(function DoorRow(props: DoorRowProps): ReactElement 
           )}
         </Row>
         {materialsText ? (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="caption" color="textMuted">
             {materialsText}
           </Text>
         ) : null}

@@ -10,12 +10,17 @@ it('describes nothing when all doors share their materials', () => {
   expect(describeDoors({ color: 'Grey' }, { color: 'Grey' })).toEqual(['', '']);
 });
 
-it('names only the materials that differ', () => {
+it('names the colors when they differ', () => {
   expect(describeDoors({ color: 'Grey' }, { color: 'White' })).toEqual(['Grey', 'White']);
 });
 
-it('names the system and the glass when both differ', () => {
+it('names the glass types when they differ', () => {
   const glassTypes = [{ id: 'glass-1', name: 'Tempered', thicknessMm: 8, pricePerM2: null }];
-  const snapshot = buildSnapshot({ systemName: 'uPVC', glassTypes });
-  expect(describeDoors({}, { snapshot })).toEqual(['Test system', 'uPVC · Tempered']);
+  const snapshot = buildSnapshot({ glassTypes });
+  expect(describeDoors({}, { snapshot })).toEqual(['', 'Tempered 8 mm']);
+});
+
+it("names a system other than the first door's on its own line", () => {
+  const upvcDoor = { color: 'White', snapshot: buildSnapshot({ systemName: 'uPVC' }) };
+  expect(describeDoors({ color: 'Grey' }, upvcDoor)).toEqual(['Grey', 'White\nuPVC']);
 });

@@ -1,23 +1,29 @@
 import { joinDetails } from '../../utils';
 import type { Door } from '../api/records';
+import { getGlassLabel } from '../calculation/door';
 
 type DescribedDoor = Pick<Door, 'id' | 'color' | 'snapshot'>;
 
-const MATERIAL_GETTERS: ((door: DescribedDoor) => string)[] = [
-  ({ snapshot }) => snapshot.systemName,
-  ({ color }) => color,
-  ({ snapshot }) => snapshot.glassTypes.map(({ name }) => name).join(', '),
-];
+function getGlassNames({ snapshot }: DescribedDoor): string {
+  return snapshot.glassTypes.map(getGlassLabel).join(', ');
+}
 
-/** Each door's system, color and glass by door id, without those that all `doors` share. */
+/**
+ * By door id: its color and glass unless all `doors` share them, and on a line of its own a system
+ * other than the first door's.
+ */
 export function describeVaryingMaterials(doors: readonly DescribedDoor[]): Map<string, string> {
-  const varyingGetters = MATERIAL_GETTERS.filter(
-    (getMaterial) => new Set(doors.map(getMaterial)).size > 1,
-  );
+  const hasSeveralColors = new Set(doors.map(({ color }) => color)).size > 1;
+  const hasSeveralGlassTypes = new Set(doors.map(getGlassNames)).size > 1;
+  const firstSystemName = doors[0]?.snapshot.systemName;
   return new Map(
-    doors.map((door) => [
-      door.id,
-      joinDetails(varyingGetters.map((getMaterial) => getMaterial(door))),
-    ]),
+    doors.map((door) => {
+      const { systemName } = door.snapshot;
+      const lines = [
+        joinDetails([hasSeveralColors && door.color, hasSeveralGlassTypes && getGlassNames(door)]),
+        systemName !== firstSystemName && systemName,
+      ];
+      return [door.id, lines.filter(Boolean).join('\n')];
+    }),
   );
 }
