@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCalculatedDoor, buildModelWithRail } from '../../../dev/testing/calculatedDoors';
+import { buildProfile } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const WAIT = { timeout: 20_000 };
@@ -50,4 +51,17 @@ it('names a door that became invalid and leaves its lengths', async () => {
   expect(screen.getByText('Part Rail is invalid at this size')).toBeTruthy();
   await recalculate();
   await expectRailLengths(workshop, [700, 400]);
+});
+
+it('shows the lost profit when a cost rises under a fixed selling price', async () => {
+  const priceOverride = { mode: 'perSet', amount: 800_000, minAreaM2: 0 } as const;
+  await renderApp({
+    location: '/projects/project-1/recalculate',
+    records: {
+      doors: [buildCalculatedDoor({ priceOverride })],
+      profiles: [buildProfile({ price: 110_000 })],
+    },
+  });
+  // The frame weighs 6.4 kg, and a kg costs 10,000 more.
+  expect(await screen.findByText('Profit falls by 64,000 ₫', {}, WAIT)).toBeTruthy();
 });

@@ -11,7 +11,11 @@ import { useRecalculation } from '../../hooks/useRecalculation';
 import { useStaleSummary } from '../../hooks/useStaleDoors';
 import { useWorkshop } from '../../hooks/useWorkshop';
 import type { Project } from '../../services/api/records';
-import { calculateProjectTotals, type PricedDoors } from '../../services/calculation/pricing';
+import {
+  calculateProfit,
+  calculateProjectTotals,
+  type PricedDoors,
+} from '../../services/calculation/pricing';
 import { ProjectGate } from '../projects/ProjectGate';
 import {
   Button,
@@ -76,6 +80,8 @@ function Recalculation({ project }: { project: Project }): ReactElement {
   const oldPrices = indexPrices(current.pricing);
   const newPrices = indexPrices(pricing);
   const newTotals = calculateProjectTotals({ subtotal: pricing.subtotal, project, vatPct });
+  const oldProfit = calculateProfit(current);
+  const newProfit = calculateProfit({ pricing, totals: newTotals });
 
   function setIsKept(doorId: string, isKept: boolean): void {
     const otherIds = [...keptDoorIds].filter((id) => id !== doorId);
@@ -130,6 +136,7 @@ function Recalculation({ project }: { project: Project }): ReactElement {
               oldTotal={current.totals?.total ?? null}
               newTotal={newTotals?.total ?? null}
               includesVat={project.vatOn}
+              profitDecrease={oldProfit === null || newProfit === null ? 0 : oldProfit - newProfit}
               changes={changes}
               resizedDoorCount={resizedDoors.length}
               invalidDoorCount={unkeptDoors.filter(({ result }) => !result).length}

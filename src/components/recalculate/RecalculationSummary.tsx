@@ -43,13 +43,16 @@ interface RecalculationSummaryProps {
   oldTotal: number | null;
   newTotal: number | null;
   includesVat: boolean;
+  /** Under an agreed total or a door's own price, a higher cost shows only in the profit. */
+  profitDecrease: number;
   changes: readonly CatalogChange[];
   resizedDoorCount: number;
   invalidDoorCount: number;
 }
 
 export function RecalculationSummary(props: RecalculationSummaryProps): ReactElement {
-  const { oldTotal, newTotal, includesVat, changes, resizedDoorCount, invalidDoorCount } = props;
+  const { oldTotal, newTotal, includesVat, profitDecrease, changes } = props;
+  const { resizedDoorCount, invalidDoorCount } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const formatTotal = (total: number | null): string =>
@@ -71,6 +74,14 @@ export function RecalculationSummary(props: RecalculationSummaryProps): ReactEle
           <Badge
             tone="info"
             label={`${difference > 0 ? '+' : ''}${formatMoney(difference, language)}`}
+          />
+        )}
+        {profitDecrease > 0 && (
+          <Badge
+            tone="warning"
+            label={t('recalculate.profitDecrease', {
+              amount: formatMoney(profitDecrease, language),
+            })}
           />
         )}
         {resizedDoorCount > 0 ? (

@@ -27,6 +27,7 @@ export const recalculate: typeof vietnamese = {
   oldTotalWithVat: 'Total now, with VAT',
   newTotal: 'After recalculating',
   sameTotal: 'Same total',
+  profitDecrease: 'Profit falls by {{amount}}',
   sameLengths: 'No cut length changes',
   lengthsChange_one: 'Cut lengths change in {{count}} door',
   lengthsChange_other: 'Cut lengths change in {{count}} doors',

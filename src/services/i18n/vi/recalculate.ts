@@ -25,6 +25,7 @@ export const recalculate = {
   oldTotalWithVat: 'Tổng hiện tại, gồm VAT',
   newTotal: 'Sau khi tính lại',
   sameTotal: 'Tổng không đổi',
+  profitDecrease: 'Lãi giảm {{amount}}',
   sameLengths: 'Kích thước cắt không đổi',
   lengthsChange_one: '{{count}} mục đổi kích thước cắt',
   lengthsChange_other: '{{count}} mục đổi kích thước cắt',
