@@ -60,12 +60,13 @@ export function ImportForm({ preview }: { preview: ImportPreview }): ReactElemen
   const { allowLeave } = useUnsavedChangesGuard(form.formState.isDirty);
 
   function openNextScreen(): void {
-    if (projectId) router.dismissTo(`/projects/${projectId}/pick-model?systemId=${systemId}`);
-    else if (router.canDismiss()) router.dismissAll();
-
-    if (needsCalibration) router.push(`/systems/${systemId}/calibrate`);
-    else if (!hasProjects && readyCount > 0) router.push('/projects/new');
-    else if (!projectId) router.push(`/systems/${systemId}`);
+    // The model picker offers a template's calibration itself.
+    if (projectId) {
+      return router.dismissTo(`/projects/${projectId}/pick-model?systemId=${systemId}`);
+    }
+    if (router.canDismiss()) router.dismissAll();
+    if (needsCalibration) return router.push(`/systems/${systemId}/calibrate`);
+    router.push(hasProjects || readyCount === 0 ? `/systems/${systemId}` : '/projects/new');
   }
 
   const submitImport = form.handleSubmit(async (values) => {
