@@ -10,10 +10,12 @@ DEPTH_CHANGES = {"(": 1, ")": -1}
 
 
 class FormulaField(TextField):
-    """Checks a formula's size only. The app parses and evaluates it."""
+    """Checks a formula's size only. It keeps its spaces, because doors store a digest of it."""
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(allow_blank=True, max_length=limits.MAX_FORMULA_LENGTH, **kwargs)
+        super().__init__(
+            allow_blank=True, trim_whitespace=False, max_length=limits.MAX_FORMULA_LENGTH, **kwargs
+        )
 
     def to_internal_value(self, data: Any) -> str:
         formula = super().to_internal_value(data)

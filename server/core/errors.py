@@ -51,10 +51,15 @@ class UnavailableError(ApiError):
     status_code = status.HTTP_503_SERVICE_UNAVAILABLE
 
 
+def replace_surrogates(text: str) -> str:
+    """A path or a message can quote input that holds a lone surrogate, which UTF-8 lacks."""
+    return text.encode(errors="replace").decode()
+
+
 def build_error_body(
     code: str, message: str, fields: dict[str, list[str]] | None = None
 ) -> dict[str, Any]:
-    return {"code": code, "message": message, "fields": fields or {}}
+    return {"code": code, "message": replace_surrogates(message), "fields": fields or {}}
 
 
 def flatten_errors(
@@ -74,7 +79,7 @@ def flatten_errors(
 
 
 def describe_validation_error(error: exceptions.ValidationError) -> dict[str, Any]:
-    errors = list(flatten_errors(error.detail))
+    errors = [(replace_surrogates(path), detail) for path, detail in flatten_errors(error.detail)]
     fields: dict[str, list[str]] = {}
     for path, detail in errors:
         fields.setdefault(path, []).append(str(detail.code))

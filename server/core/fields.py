@@ -3,7 +3,7 @@
 import math
 import unicodedata
 from datetime import UTC, datetime
-from decimal import Decimal
+from decimal import Decimal, InvalidOperation
 from typing import Any
 
 from rest_framework import serializers
@@ -78,6 +78,13 @@ def check_amount_limit(amount: float) -> None:
 
 class DecimalField(serializers.DecimalField):
     """A number that the user typed: exact in the database, and a number in JSON."""
+
+    def to_internal_value(self, data: Any) -> Decimal:
+        try:
+            return super().to_internal_value(data)
+        except InvalidOperation:
+            # Without `max_digits`, DRF rounds a value that exceeds the decimal context's precision.
+            self.fail("invalid")
 
     def to_representation(self, value: Any) -> Any:
         return float(value)

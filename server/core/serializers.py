@@ -1,8 +1,9 @@
 from collections.abc import Hashable, Iterable
-from functools import cache
+from functools import cache, cached_property
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.fields import SkipField, empty
 
 
 @cache
@@ -23,6 +24,29 @@ class ApiSerializer(serializers.Serializer[Any]):
                 field.source = name
             fields[json_name] = field
         return fields
+
+    @cached_property
+    def output_fields(self) -> list[tuple[str, serializers.Field[Any, Any, Any, Any]]]:
+        return [(name, field) for name, field in self.fields.items() if not field.write_only]
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        """Read plain values directly, because `Field.get_attribute` dominates a large reply."""
+        values = instance if isinstance(instance, dict) else getattr(instance, "__dict__", {})
+        representation = {}
+        for name, field in self.output_fields:
+            value = values.get(field.source, empty)
+            if value is empty:
+                try:
+                    value = field.get_attribute(instance)
+                except SkipField:
+                    continue
+            representation[name] = None if value is None else field.to_representation(value)
+        return representation
+
+    def run_validators(self, value: Any) -> None:
+        """Skip DRF's walk over the fields, which only prepares the input of validators."""
+        if self.validators:
+            super().run_validators(value)
 
     @classmethod
     def parse(cls, data: Any) -> dict[str, Any]:

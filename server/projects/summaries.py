@@ -1,5 +1,3 @@
-from django.db.models import Count, F, Q, Sum
-
 from config import limits
 from core.errors import InvalidInputError
 from projects.models import Door, Project
@@ -8,33 +6,28 @@ from sync.writes import WorkshopWrite
 
 THUMBNAIL_COUNT = 4
 
-# Error code, total, maximum and unit.
-PROJECT_LIMITS = [
-    ("door_limit", "line_count", limits.MAX_DOORS_PER_PROJECT, "door lines"),
-    ("piece_limit", "total_piece_count", limits.MAX_PIECES_PER_PROJECT, "pieces"),
-    ("amount_limit", "subtotal", limits.MAX_AMOUNT_VND, "VND"),
-]
+
+def check_total(total: int, maximum: int, *, code: str, unit: str) -> None:
+    if total > maximum:
+        raise InvalidInputError(code, f"The project exceeds {maximum} {unit}.")
 
 
 def update_summary(write: WorkshopWrite, project: Project) -> None:
     """Sum the stored doors into the project's list row, and refuse the write past a limit."""
-    doors = Door.objects.filter(project=project, deleted_at=None)
-    totals = doors.aggregate(
-        line_count=Count("id"),
-        unpriced_count=Count("id", filter=Q(price=None)),
-        door_count=Sum("qty", default=0),
-        total_piece_count=Sum("piece_count", default=0),
-        subtotal=Sum(F("price") * F("qty"), default=0),
-    )
-    for code, total_name, maximum, unit in PROJECT_LIMITS:
-        if totals[total_name] > maximum:
-            raise InvalidInputError(code, f"The project exceeds {maximum} {unit}.")
+    doors = Door.objects.filter(project_id=project.id, deleted_at=None)
+    lines = list(doors.values_list("qty", "piece_count", "price"))
+    piece_count = sum(piece_count for _, piece_count, _ in lines)
+    subtotal = sum(qty * (price or 0) for qty, _, price in lines)
+    check_total(len(lines), limits.MAX_DOORS_PER_PROJECT, code="door_limit", unit="door lines")
+    check_total(piece_count, limits.MAX_PIECES_PER_PROJECT, code="piece_limit", unit="pieces")
+    check_total(subtotal, limits.MAX_AMOUNT_VND, code="amount_limit", unit="VND")
     elevations = doors.order_by("sort_index", "id").values_list("elevation", flat=True)
     summary = {
-        "door_count": totals["door_count"],
-        "subtotal": None if totals["unpriced_count"] else totals["subtotal"],
+        "door_count": sum(qty for qty, _, _ in lines),
+        "subtotal": None if any(price is None for _, _, price in lines) else subtotal,
         "thumbnails": list(elevations[:THUMBNAIL_COUNT]),
     }
-    if find_changed_fields(project, summary):
+    if changed_fields := find_changed_fields(project, summary):
         assign_values(project, summary)
-        write.save_records([project])
+        project.revision = write.claim_revision()
+        project.save(update_fields=[*changed_fields, "revision"])

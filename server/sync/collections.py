@@ -47,7 +47,10 @@ class DeletableCollection(Collection[SyncedT]):
     ) -> EditResult[SyncedT]:
         ids = [edit["id"] for edit in edits]
         stored_records = load_records(write, self.model, ids, scope)
-        if select_tombstones(write, self.model, ids).exists():
+        live_ids = {record.id for record in stored_records.values() if not record.deleted_at}
+        # A purged record has a tombstone and no row.
+        other_ids = set(ids) - live_ids
+        if other_ids and select_tombstones(write, self.model, other_ids).exists():
             raise ConflictError("deleted", f"An edited {self.model.__name__} is deleted.")
         result = apply_edits(write, self.model, edits, stored_records=stored_records)
         store_records(write, result.changed_records)

@@ -51,12 +51,15 @@ def run_mutation(request: Request, apply: Callable[[WorkshopWrite], dict[str, An
     headers = MutationHeadersSerializer.parse(request.headers)
     mutation_id = headers["mutation_id"]
     with begin_write(get_workshop_id(request), get_origin(headers)) as write:
-        receipts = MutationReceipt.objects.filter(workshop=write.workshop)
-        if mutation_id and (receipt := receipts.filter(mutation_id=mutation_id).first()):
-            return Response(receipt.reply)
+        if mutation_id:
+            receipts = MutationReceipt.objects.filter(
+                workshop_id=write.workshop.id, mutation_id=mutation_id
+            )
+            if first_replies := receipts.values_list("reply", flat=True):
+                return Response(first_replies[0])
         reply = apply(write)
         if mutation_id:
-            receipts.create(
+            MutationReceipt.objects.create(
                 workshop=write.workshop,
                 mutation_id=mutation_id,
                 device_id=write.origin.device_id,

@@ -10,6 +10,7 @@ from django.db.models import F, Q, QuerySet, Value
 from catalog.models import CATALOG_MODELS
 from projects.models import PROJECT_CONTENT_MODELS, Project
 from sync.models import SyncedRecord, Tombstone
+from sync.rows import select_reply_rows
 from sync.writes import get_latest_revision
 from workshops.models import Workshop
 
@@ -90,5 +91,5 @@ def pull_changes(
         ids_by_source[name].append(record_id)
     for name, ids in ids_by_source.items():
         rows = sources[name].filter(record_key__in=ids).order_by("revision", "record_key")
-        page[name] = rows.first() if name == Workshop.kind else list(rows)
+        page[name] = rows.first() if name == Workshop.kind else list(select_reply_rows(rows))
     return page

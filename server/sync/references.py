@@ -25,9 +25,10 @@ def resolve_references(write: WorkshopWrite, records: Iterable[RevisionedModel])
         for reference in record.get_references():
             ids_by_model[reference.model].add(reference.id)
     for model, ids in ids_by_model.items():
-        rows = model._default_manager.filter(workshop=write.workshop, id__in=ids)
-        is_synced = issubclass(model, SyncedRecord)
-        live_rows = rows.filter(deleted_at=None) if is_synced else rows
+        is_live = {"deleted_at__isnull": True} if issubclass(model, SyncedRecord) else {}
+        live_rows = model._default_manager.filter(
+            workshop_id=write.workshop.id, id__in=ids, **is_live
+        )
         missing_ids = ids - set(live_rows.values_list("id", flat=True))
         if missing_ids and issubclass(model, SyncedRecord):
             missing_ids -= restore_as_inactive(write, model, missing_ids)

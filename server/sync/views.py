@@ -1,10 +1,10 @@
 from io import BytesIO
 
+import orjson
 from django.http import HttpResponse
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from projects.models import Project
@@ -16,13 +16,15 @@ from workshops.permissions import get_workshop_id
 
 class PullView(APIView):
     @extend_schema(parameters=[PullQuerySerializer], responses=SyncPageSerializer)
-    def get(self, request: Request) -> Response:
+    def get(self, request: Request) -> HttpResponse:
         """Returns the records and tombstones that changed after `sinceRevision`."""
         query = PullQuerySerializer.parse(request.query_params)
         workshop_id = get_workshop_id(request)
         if "project_id" in query:
             get_object_or_404(Project, workshop_id=workshop_id, id=query["project_id"])
-        return Response(SyncPageSerializer.dump(pull_changes(workshop_id=workshop_id, **query)))
+        page = SyncPageSerializer.dump(pull_changes(workshop_id=workshop_id, **query))
+        # DRF's Response would hold the page in a reference cycle until a full garbage collection.
+        return HttpResponse(orjson.dumps(page), content_type="application/json")
 
 
 class ExportView(APIView):

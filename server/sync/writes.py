@@ -70,9 +70,10 @@ class WorkshopWrite:
 def begin_write(workshop_id: UUID, origin: Origin | None = None) -> Iterator[WorkshopWrite]:
     """Open a transaction whose changes all get the workshop's next revision."""
     with transaction.atomic():
-        workshop = Workshop.objects.select_for_update(no_key=True).filter(id=workshop_id).first()
-        if workshop is None:
-            raise ForbiddenError("no_workshop", "The workshop was deleted.")
+        try:
+            workshop = Workshop.objects.select_for_update(no_key=True).get(id=workshop_id)
+        except Workshop.DoesNotExist as error:
+            raise ForbiddenError("no_workshop", "The workshop was deleted.") from error
         write = WorkshopWrite(workshop, origin or Origin())
         yield write
         if write.has_changes:

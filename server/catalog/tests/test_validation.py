@@ -70,3 +70,9 @@ def test_rule_that_refers_to_a_record_of_another_kind_is_refused(client, stored)
     model = build_model(stored.profile, rules=[build_rule(stored.glass_type)])
 
     assert get_error(client.edit("/models", model)) == (404, "not_found")
+
+
+def test_formula_keeps_its_spaces_so_that_doors_keep_their_digest(client, stored):
+    model = build_model(stored.profile, rules=[build_rule(stored.profile, lengthExpr="W - 60 ")])
+
+    assert client.save("/models", model)["rules"][0]["lengthExpr"] == "W - 60 "

@@ -47,7 +47,7 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
-    # Synchronous and innermost, so Django runs the whole chain with one thread switch.
+    # Synchronous and innermost, so Django does not switch threads for each middleware above.
     "core.logging.RequestLogMiddleware",
 ]
 # The largest body is an image, which base64 grows by a third. LimitedJSONParser limits the rest.

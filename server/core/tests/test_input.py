@@ -77,3 +77,19 @@ def test_any_value_in_any_field_is_stored_or_refused_without_a_crash(client, sto
     text = json.dumps(replace_at(body, field_path, data.draw(JSON_VALUES)))
 
     assert send_text(client, method, path, text).status_code in {200, 404, 422}
+
+
+@pytest.mark.parametrize("margin_pct", [1e30, 10**400], ids=["float", "integer"])
+def test_huge_percentage_is_refused(client, margin_pct):
+    response = client.edit("/projects", build_project(marginPct=margin_pct))
+
+    assert get_error(response) == (422, "validation_error")
+
+
+@pytest.mark.parametrize(
+    "fields", [{"hingeSide": "\ud800"}, {"parameters": {"\ud800": "x"}}], ids=["value", "key"]
+)
+def test_error_that_quotes_a_lone_surrogate_is_sent(client, stored, fields):
+    text = json.dumps({"records": [stored.build_door(baseRevision=None, **fields)]})
+
+    assert get_error(send_text(client, "PUT", stored.doors_path, text)) == (422, "validation_error")

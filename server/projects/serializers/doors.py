@@ -96,10 +96,15 @@ class CatalogSnapshotSerializer(ApiSerializer):
 
 class ParameterValuesField(serializers.DictField):
     child = CountField()
+    name_field = FormulaNameField()
 
     def to_internal_value(self, data: Any) -> dict[str, int]:
         values = super().to_internal_value(data)
-        return {FormulaNameField().run_validation(name): value for name, value in values.items()}
+        return {self.name_field.run_validation(name): value for name, value in values.items()}
+
+    def to_representation(self, value: Any) -> Any:
+        """The column holds the values as the API returns them, and a pull leaves it encoded."""
+        return value
 
 
 class DoorPriceSerializer(ApiSerializer):

@@ -24,6 +24,17 @@ def test_pull_returns_each_record_as_its_write_did(client, stored):
     assert page["quoteRevisions"] == [stored.quote_revision]
 
 
+def test_pull_returns_the_parameters_and_price_override_of_a_door(client, stored):
+    price_override = {"mode": "perM2", "amount": 2_600_000, "minAreaM2": 3.6}
+    door = stored.build_door(parameters={"H1": 2470}, priceOverride=price_override)
+    client.save(stored.doors_path, door)
+
+    [pulled_door] = client.pull()["doors"]
+
+    assert pulled_door["parameters"] == {"H1": 2470}
+    assert pulled_door["priceOverride"] == price_override
+
+
 def test_pull_returns_only_changes_after_the_revision(client, stored):
     revision = stored.system["revision"]
     project = stored.project
