@@ -13,7 +13,7 @@ export interface SyncStatus extends Omit<Connection, 'stalledMutationId'> {
   syncNow: () => Promise<void>;
 }
 
-/** Renders at the start and end of each sync. Prefer `useIsOnline` or `useSyncNow` in a screen. */
+/** Renders whenever an edit is queued or sent. Prefer `useIsOnline` or `useSyncNow` in a screen. */
 export function useSyncStatus(): SyncStatus {
   const { selectPendingEdits } = useRuntime().selectors;
   const syncNow = useSyncNow();

@@ -5,7 +5,6 @@ import { workspaceClosed, workspaceOpened } from './actions';
 
 export interface Connection {
   isOnline: boolean;
-  isSyncing: boolean;
   /** The current sync has run for more than a second. */
   isSlow: boolean;
   /** Why the last sync failed, until one succeeds or the user retries. */
@@ -18,7 +17,6 @@ export interface Connection {
 
 const initialState: Connection = {
   isOnline: true,
-  isSyncing: false,
   isSlow: false,
   failure: null,
   timeoutCount: 0,
@@ -36,7 +34,6 @@ export const connectionSlice = createSlice({
       const isTimeout = failure?.code === 'timeout';
       if (isTimeout && connection.failure?.code !== 'timeout') connection.timeoutCount += 1;
       connection.isOnline = !isTimeout && failure?.code !== 'network';
-      connection.isSyncing = false;
       connection.isSlow = false;
       connection.failure = failure;
     },

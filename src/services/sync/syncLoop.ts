@@ -115,7 +115,6 @@ export function startSyncLoop(
   async function runSync(): Promise<void> {
     clearTimeout(timer);
     timer = setTimeout(() => dispatch(connectionChanged({ isSlow: true })), SLOW_SYNC_MS);
-    dispatch(connectionChanged({ isSyncing: true }));
     let failure: Failure | null = null;
     do {
       isRequested = false;
