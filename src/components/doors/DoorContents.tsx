@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +15,10 @@ import {
 import { AngleIcon } from '../drawing';
 import { ListRow, RowGroup, Section } from '../ui';
 import { ContentRow } from './ContentRow';
+
+interface ResultProps {
+  result: DoorResult;
+}
 
 function PartRow({ part, snapshot }: { part: CutPart; snapshot: CatalogSnapshot }): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +39,7 @@ function PartRow({ part, snapshot }: { part: CutPart; snapshot: CatalogSnapshot 
   );
 }
 
-export function PartList({ result }: { result: DoorResult }): ReactElement | null {
+export const PartList = memo(function PartList({ result }: ResultProps): ReactElement | null {
   const { t } = useTranslation();
   if (result.parts.length === 0) return null;
   return (
@@ -47,9 +51,9 @@ export function PartList({ result }: { result: DoorResult }): ReactElement | nul
       </RowGroup>
     </View>
   );
-}
+});
 
-export function PaneSection({ result }: { result: DoorResult }): ReactElement | null {
+export const PaneSection = memo(function PaneSection({ result }: ResultProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
   const { panes, snapshot } = result;
@@ -86,9 +90,11 @@ export function PaneSection({ result }: { result: DoorResult }): ReactElement | 
       </View>
     </Section>
   );
-}
+});
 
-export function AccessorySection({ result }: { result: DoorResult }): ReactElement | null {
+export const AccessorySection = memo(function AccessorySection({
+  result,
+}: ResultProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
   if (result.accessories.length === 0) return null;
@@ -105,4 +111,4 @@ export function AccessorySection({ result }: { result: DoorResult }): ReactEleme
       </RowGroup>
     </Section>
   );
-}
+});

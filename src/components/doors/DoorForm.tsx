@@ -45,12 +45,13 @@ interface DoorFormProps {
 
 export function DoorForm(props: DoorFormProps): ReactElement {
   const { project, doors, door, initialRecords, isDeleted } = props;
+  const { id: projectId, marginPct } = project;
   const { t } = useTranslation();
   const confirm = useConfirm();
   const catalog = useCatalog();
   const workshop = useWorkshop();
   const isInProduction = useIsInProduction(project);
-  const state = useDoorForm({ projectId: project.id, door, doors, initialRecords });
+  const state = useDoorForm({ projectId, door, doors, initialRecords });
   const { form, values, records, draft, otherDoors } = state;
   const [sheet, setSheet] = useState<'identity' | 'options' | 'sizeChanges' | null>(null);
   const [prefersCurrentLengths, setPrefersCurrentLengths] = useState(false);
@@ -64,13 +65,36 @@ export function DoorForm(props: DoorFormProps): ReactElement {
   const modelOptions = useMemo(() => getModelOptions(records), [records]);
 
   const sortIndex = door?.sortIndex ?? getNextDoorSortIndex(otherDoors);
-  const identity = { id: draft.doorId, projectId: project.id, sortIndex };
+  const identity = useMemo(
+    () => ({ id: draft.doorId, projectId, sortIndex }),
+    [draft.doorId, projectId, sortIndex],
+  );
   const saveDoor = useSaveDoor(state, project, identity);
-  const preview = previewDoor({
-    ...{ values, records, identity, otherDoors, catalog, workshop, prefersCurrentLengths },
-    savedDoor: door,
-    marginPct: project.marginPct,
-  });
+  const preview = useMemo(
+    () =>
+      previewDoor({
+        values,
+        records,
+        identity,
+        otherDoors,
+        catalog,
+        workshop,
+        prefersCurrentLengths,
+        marginPct,
+        savedDoor: door,
+      }),
+    [
+      values,
+      records,
+      identity,
+      otherDoors,
+      catalog,
+      workshop,
+      prefersCurrentLengths,
+      marginPct,
+      door,
+    ],
+  );
   const { result, keptResult, keptReason } = preview;
   const wasRefused = refusedDoorId === draft.doorId;
   const typedErrors = wasRefused ? 'all' : 'typed';

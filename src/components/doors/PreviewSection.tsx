@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Ruler from 'lucide-react-native/icons/ruler';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '../../hooks/useLanguage';
@@ -79,7 +79,9 @@ interface PreviewSectionProps {
 
 /** The cut lengths, panes and accessories, or why there are none yet. */
 export function PreviewSection(props: PreviewSectionProps): ReactElement {
-  const { preview, model, showsErrors, isCompact } = props;
+  const { model, showsErrors, isCompact } = props;
+  // The lists take most of a keystroke's rendering, so they follow the field, drawing and price.
+  const preview = useDeferredValue(props.preview);
   const { t } = useTranslation();
   const language = useLanguage();
   const { result, pricing } = preview;

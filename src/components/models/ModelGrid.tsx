@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import type { DoorModelInput, ModelType } from '../../services/api/records';
 import type { Catalog } from '../../services/calculation/catalog';
-import { getMissingConstants, getModelElevation } from '../../services/calculation/door';
 import { filterModels, MODEL_TYPES, sortByName } from '../../services/catalog/listing';
+import { getModelOverview } from '../../services/catalog/modelOverview';
 import {
   Badge,
   Chips,
@@ -74,13 +74,13 @@ export function ModelGrid<Model extends DoorModelInput>({
   function renderCard(model: Model, columnIndex: number): ReactElement {
     const system = systems[model.systemId];
     const isActive = model.active && system?.active !== false;
-    const needsCalibration = system !== undefined && getMissingConstants(model, system).length > 0;
+    const { elevation, needsCalibration } = getModelOverview(model, system);
     return (
       <ModelCard
         key={columnIndex}
         name={model.name}
         imageUri={model.imageUri}
-        elevation={getModelElevation(model, system)}
+        elevation={elevation}
         caption={hasSeveralSystems && shownSystemId === null ? system?.name : undefined}
         onPress={onSelect && (() => onSelect(model))}
       >
