@@ -5,11 +5,13 @@ import { registerApp } from '../registerApp';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
 import type { Services } from '../src/services/device/services';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { keepScreenLayouts } from './browser/keepScreenLayouts';
 import { DEV_API_PORT } from './ports';
 import { withFakeApi } from './withFakeApi';
 
+const isBrowser = Platform.OS === 'web';
+
 function createDevServices(): Services {
-  const isBrowser = Platform.OS === 'web';
   // The computer that serves this bundle also runs the API.
   const bundlerHost = isBrowser ? window.location.host : Constants.expoConfig?.hostUri;
   const bundlerUrl = `http://${bundlerHost}`;
@@ -21,4 +23,5 @@ function createDevServices(): Services {
   return withFakeApi(services, JSON.parse(switches), `${bundlerUrl}/library.json`);
 }
 
+if (isBrowser) keepScreenLayouts();
 registerApp(createDevServices());
