@@ -116,7 +116,10 @@ export class WorkshopSeeder {
   }
 
   async saveProject(plan: ProjectPlan): Promise<BuiltProject> {
-    const { project, doors } = await buildProject(await this.fetchData(), plan);
+    return this.saveBuiltProject(await buildProject(await this.fetchData(), plan));
+  }
+
+  async saveBuiltProject({ project, doors }: BuiltProject): Promise<BuiltProject> {
     await this.api.PUT('/projects', { body: toWriteBody([project]) });
     if (doors.length > 0) {
       const params = { path: { projectId: project.id } };
