@@ -47,6 +47,7 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "core.caching.NoStoreMiddleware",
     # Synchronous and innermost, so Django does not switch threads for each middleware above.
     "core.logging.RequestLogMiddleware",
 ]

@@ -19,6 +19,10 @@ def test_health_fails_without_the_database(anonymous_client):
         assert get_error(anonymous_client.get("/health")) == (503, "server_error")
 
 
+def test_replies_forbid_caching(client):
+    assert "no-store" in client.get("/sync").headers["Cache-Control"]
+
+
 def test_request_log_holds_only_the_route_pattern(client, stored, caplog):
     path = stored.doors_path
     caplog.clear()
