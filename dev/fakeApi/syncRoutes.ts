@@ -1,5 +1,6 @@
 import { getProjectId } from '../../src/services/api/kinds';
 import type { SyncPage } from '../../src/services/api/records';
+import { compareText } from '../../src/utils';
 import type { FakeDatabase } from './FakeDatabase';
 import { groupRows, listRecords, type FakeWorkshop, type Row } from './FakeWorkshop';
 import type { Routes } from './http';
@@ -19,7 +20,7 @@ function createPage(workshop: FakeWorkshop, query: URLSearchParams): SyncPage {
   const remainingRows = [...workshop.rows.values()]
     .filter((row) => row.record.revision > Number(query.get('sinceRevision')) && isInScope(row))
     .filter((row) => getSortKey(row) > (query.get('cursor') ?? ''))
-    .sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1));
+    .sort((a, b) => compareText(getSortKey(a), getSortKey(b)));
   const rows = remainingRows.slice(0, FAKE_PAGE_SIZE);
   const lastRow = rows[rows.length - 1];
 

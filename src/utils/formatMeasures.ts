@@ -1,6 +1,6 @@
-import { formatDecimal } from './formatNumber';
+import { formatDecimal, type NumberLanguage } from './formatNumber';
 
-type NumberLanguage = Parameters<typeof formatDecimal>[1];
+export const MM2_PER_M2 = 1_000_000;
 
 /** Joins the texts that are present with a middle dot. */
 export function joinDetails(texts: readonly (string | false | null | undefined)[]): string {
@@ -25,7 +25,7 @@ export function formatWeight(weightKg: number, language: NumberLanguage): string
 
 /** The area in m² without its unit, for a column that names the unit. */
 export function formatArea(areaMm2: number, language: NumberLanguage): string {
-  return formatDecimal(areaMm2 / 1_000_000, language, 2);
+  return formatDecimal(areaMm2 / MM2_PER_M2, language, 2);
 }
 
 export function formatSquareMetres(areaMm2: number, language: NumberLanguage): string {

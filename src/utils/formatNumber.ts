@@ -7,7 +7,7 @@ const SEPARATORS = {
 const MINUS_SIGN = '−';
 const NO_BREAK_SPACE = '\u00a0';
 
-type NumberLanguage = keyof typeof SEPARATORS;
+export type NumberLanguage = keyof typeof SEPARATORS;
 
 /** Formats with exactly `fractionDigits` decimals, rounded half up: `1.234,50` in Vietnamese. */
 export function formatDecimal(

@@ -1,7 +1,10 @@
+export { clamp } from './clamp';
+export { groupBy, splitIntoPairs } from './collections';
 export { Fraction, getMarkupFactor, getPercentRatio, roundHalfUp, toFraction } from './exact';
 export { formatAmountInWords } from './formatAmountInWords';
 export * from './formatMeasures';
 export { formatDecimal, formatInteger, formatMoney, formatPlainDecimal } from './formatNumber';
+export { matchesQuery } from './matchesQuery';
 export { normalizeSearchText } from './normalizeSearchText';
 export {
   hasThousandsGrouping,
@@ -10,5 +13,6 @@ export {
   parseMoney,
   parseWholeNumber,
 } from './parseNumber';
-export { removeUnprintableCharacters, truncateText } from './text';
+export { compareText, removeUnprintableCharacters, truncateText } from './text';
+export { throwIfAborted } from './throwIfAborted';
 export { yieldToEventLoop } from './yieldToEventLoop';

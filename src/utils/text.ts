@@ -11,3 +11,9 @@ export function removeUnprintableCharacters(text: string): string {
 export function truncateText(text: string, maxLength: number): string {
   return removeUnprintableCharacters(text.slice(0, maxLength));
 }
+
+/** Compares code units, because the order of `localeCompare` differs between devices. */
+export function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

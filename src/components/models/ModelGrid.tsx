@@ -6,6 +6,7 @@ import type { DoorModelInput, ModelType } from '../../services/api/records';
 import type { Catalog } from '../../services/calculation/catalog';
 import { filterModels, MODEL_TYPES, sortByName } from '../../services/catalog/listing';
 import { getModelOverview } from '../../services/catalog/modelOverview';
+import { splitIntoPairs } from '../../utils';
 import {
   Badge,
   Chips,
@@ -33,12 +34,6 @@ interface ModelGridProps<Model> {
   /** Scrolls away above the filters. */
   header?: ReactNode;
   onRefresh?: PressHandler;
-}
-
-function splitIntoPairs<Item>(items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / 2) }, (_, index) =>
-    items.slice(2 * index, 2 * index + 2),
-  );
 }
 
 /** Drawn models in two columns, with system and type filters. It fills a `fixed` screen body. */

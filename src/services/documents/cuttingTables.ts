@@ -1,4 +1,4 @@
-import { formatDecimal } from '../../utils';
+import { formatDecimal, splitIntoPairs } from '../../utils';
 import { formatAngles, formatWeight, joinDetails } from '../../utils/formatMeasures';
 import { mergeEqualPieces } from '../calculation/planning';
 import { drawBar } from '../drawing';
@@ -13,7 +13,6 @@ import {
   createStack,
   createText,
   layOutTable,
-  splitIntoPairs,
   type Table,
 } from './layout';
 import type { Locale } from './locale';
@@ -22,11 +21,9 @@ import type { CuttingRow, CuttingTable } from './types';
 type PieceEntry = ReturnType<typeof mergeEqualPieces>[number];
 
 /** Lists two pieces side by side. */
-function createPieceRow(entries: readonly (PieceEntry | undefined)[]): Box {
+function createPieceRow(entries: readonly PieceEntry[]): Box {
   return createColumns(
-    entries.flatMap((entry) => {
-      if (!entry) return [];
-      const { piece, pieceCount } = entry;
+    entries.flatMap(({ piece, pieceCount }) => {
       const detail = joinDetails([formatAngles(piece), piece.doorLabel, piece.partName]);
       return [
         { content: createFigure(`${piece.lengthMm} ×${pieceCount}`, 'strong'), widthPx: 62 },

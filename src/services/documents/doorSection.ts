@@ -1,3 +1,4 @@
+import { clamp } from '../../utils';
 import { formatSize, joinDetails } from '../../utils/formatMeasures';
 import { drawElevation } from '../drawing';
 import { layOutDoorTables } from './doorTables';
@@ -80,10 +81,7 @@ export function createDoorSection(
         (heightPx, table) => heightPx - getTableHeightPx(table),
         pageHeightPx - createStack(note)(PAGE_WIDTH_PX).heightPx,
       );
-      const height = Math.min(
-        Math.max(freeHeightPx, MIN_ELEVATION_HEIGHT_PX),
-        MAX_ELEVATION_HEIGHT_PX,
-      );
+      const height = clamp(freeHeightPx, MIN_ELEVATION_HEIGHT_PX, MAX_ELEVATION_HEIGHT_PX);
       const elevation = createDrawing((width) =>
         drawElevation(door.elevation, { width, height, showDimensions: true }),
       );

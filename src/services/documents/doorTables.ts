@@ -1,4 +1,4 @@
-import { formatPlainDecimal, roundHalfUp, toFraction } from '../../utils';
+import { formatPlainDecimal, roundHalfUp, splitIntoPairs, toFraction } from '../../utils';
 import { formatAngles, formatSize } from '../../utils/formatMeasures';
 import { drawAngleIcon, type EndAngles } from '../drawing';
 import { MAX_MEASURE_DECIMALS } from '../limits';
@@ -11,14 +11,13 @@ import {
   createFigure,
   createSpacer,
   layOutTable,
-  splitIntoPairs,
   type Table,
   type TableColumn,
 } from './layout';
 import type { Locale } from './locale';
 import type { DoorSheet } from './types';
 
-type AccessoryPair = readonly (DoorSheet['accessories'][number] | undefined)[];
+type AccessoryPair = Readonly<DoorSheet['accessories']>;
 
 const ANGLE_CELL_WIDTH_PX = 96;
 const TABLE_GAP = createSpacer(8);

@@ -1,4 +1,4 @@
-import { Fraction, toFraction } from '../../utils';
+import { Fraction, groupBy, toFraction } from '../../utils';
 import { formatWeight, joinDetails } from '../../utils/formatMeasures';
 import type { Locale } from './locale';
 import type { BarOrder, OrderItems } from './types';
@@ -19,10 +19,8 @@ export function groupBarsBySystem(
   bars: readonly BarOrder[],
 ): { systemName: string; bars: BarOrder[] }[] {
   const neededBars = bars.filter(({ barCount }) => barCount > 0);
-  return Array.from(new Set(neededBars.map((bar) => bar.systemName)), (systemName) => ({
-    systemName,
-    bars: neededBars.filter((bar) => bar.systemName === systemName),
-  }));
+  const barsBySystem = groupBy(neededBars, (bar) => bar.systemName);
+  return Array.from(barsBySystem, ([systemName, systemBars]) => ({ systemName, bars: systemBars }));
 }
 
 /** Leaves the weight out unless every profile has one. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { compareText } from '../../utils';
 import { doorChoicesSchema, type DoorFormValues } from './formSchema';
 
 const typedValuesSchema: z.ZodType<DoorFormValues> = doorChoicesSchema.extend({
@@ -38,7 +39,7 @@ function listComparedValues(values: DoorFormValues): unknown[] {
   const toSortedEntries = (record: object): unknown[] =>
     Object.entries(record)
       .filter(([, value]) => value !== '' && value !== undefined)
-      .sort(([first], [second]) => (first < second ? -1 : 1));
+      .sort(([first], [second]) => compareText(first, second));
   // The amount's separators follow the language, which may have changed since the draft.
   const amount = priceOverride.amount.replace(/\D/g, '');
   const minAreaM2 = priceOverride.minAreaM2.replace(',', '.');

@@ -1,6 +1,7 @@
+import { clamp } from '../../utils';
 import type { PlannedPiece } from '../api/records';
 import { type Callout, drawCallouts } from './callouts';
-import { type Box, clamp, getCenter, getWidth, traceBox } from './geometry';
+import { type Box, getCenter, getWidth, traceBox } from './geometry';
 import { tracePiece } from './piece';
 import type { Drawing, Paint, Shape, TextShape } from './shapes';
 import { estimateTextWidth } from './textMetrics';

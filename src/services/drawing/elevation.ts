@@ -1,7 +1,8 @@
+import { clamp } from '../../utils';
 import type { Elevation } from '../api/records';
 import { MAX_PANELS_PER_MODEL } from '../limits';
 import { DIMENSION_MARGIN, drawDimensions, getTopMargin } from './dimensions';
-import { clamp, createCenteredBox, traceBox } from './geometry';
+import { createCenteredBox, traceBox } from './geometry';
 import { layOutJoinery } from './joinery';
 import { traceLeafSymbols } from './leaves';
 import type { Drawing, PathShape, Size } from './shapes';

@@ -7,10 +7,6 @@ export interface Box {
   bottom: number;
 }
 
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 export function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }

@@ -1,3 +1,4 @@
+import { compareText } from '../../utils';
 import type { Door, Project, ProjectSummary } from '../api/records';
 import type { Operation } from './mutations';
 import type { Table } from './tables';
@@ -5,7 +6,7 @@ import type { Table } from './tables';
 const THUMBNAIL_COUNT = 4;
 
 export function sortDoors(doors: Table<'doors'>): Door[] {
-  return Object.values(doors).sort((a, b) => a.sortIndex - b.sortIndex || (a.id < b.id ? -1 : 1));
+  return Object.values(doors).sort((a, b) => a.sortIndex - b.sortIndex || compareText(a.id, b.id));
 }
 
 /** Predicts the list row that the server derives from the same doors. */

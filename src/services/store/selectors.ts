@@ -1,6 +1,7 @@
 /** What screens show: the cache with the pending mutations applied on top. */
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { compareText } from '../../utils';
 import type { CatalogKind, RecordByKind, RecordKind } from '../api/kinds';
 import type { CutMark, CutPlan, Door, Project, QuoteRevision, Workshop } from '../api/records';
 import { getProjectIds, getRecordIds, isUserEdit, type Mutation } from './mutations';
@@ -36,10 +37,6 @@ export interface Selectors {
   selectPendingEdits: Selector<Mutation[]>;
   /** The records with a pending edit, and their projects. */
   selectPendingIds: Selector<ReadonlySet<string>>;
-}
-
-function compareDescending(a: string, b: string): number {
-  return a < b ? 1 : a > b ? -1 : 0;
 }
 
 export function createSelectors(): Selectors {
@@ -85,7 +82,7 @@ export function createSelectors(): Selectors {
           Object.values(marks),
         ),
         createStableSelector([getContentSelector('quoteRevisions', projectId)], (quotes) =>
-          Object.values(quotes).sort((a, b) => compareDescending(a.createdAt, b.createdAt)),
+          Object.values(quotes).sort((a, b) => compareText(b.createdAt, a.createdAt)),
         ),
       ],
       (doors, cutPlans, cutMarks, quoteRevisions) => ({
@@ -107,7 +104,7 @@ export function createSelectors(): Selectors {
     selectProjectsById,
     selectProjects: createStableSelector([selectProjectsById], (projects) =>
       Object.values(projects).sort(
-        (a, b) => compareDescending(a.updatedAt, b.updatedAt) || compareDescending(a.id, b.id),
+        (a, b) => compareText(b.updatedAt, a.updatedAt) || compareText(b.id, a.id),
       ),
     ),
     selectContents: (state, projectId) =>

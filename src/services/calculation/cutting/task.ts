@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../../../utils/yieldToEventLoop';
+import { throwIfAborted, yieldToEventLoop } from '../../../utils';
 
 /**
  * An interruptible computation. After each short step it yields the work that the step took, in
@@ -7,13 +7,6 @@ import { yieldToEventLoop } from '../../../utils/yieldToEventLoop';
 export type Task<Result> = Generator<number, Result, void>;
 
 const YIELD_INTERVAL_MS = 20;
-
-function throwIfAborted(signal: AbortSignal | undefined): void {
-  // React Native's AbortSignal has neither `throwIfAborted` nor `reason`.
-  if (signal?.aborted) {
-    throw Object.assign(new Error('The task was aborted by its signal'), { name: 'AbortError' });
-  }
-}
 
 /** Runs `task` until it returns or has used `workLimit`. */
 export function* limitWork(task: Task<void>, workLimit: number): Task<void> {

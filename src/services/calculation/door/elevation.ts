@@ -1,3 +1,4 @@
+import { clamp } from '../../../utils';
 import type { DoorModelInput, Elevation, OpeningKind } from '../../api/records';
 import type { FormulaScope } from '../formula';
 import { evaluateLength, UNUSED_OUTCOME, type FormulaOutcome } from './evaluateRule';
@@ -65,10 +66,6 @@ export function evaluateLayout(input: ModelAtSize, scope: FormulaScope): LayoutO
       opensInward,
     },
   };
-}
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
 }
 
 /** A size within the model's range, for thumbnails and as the editor's first test size. */

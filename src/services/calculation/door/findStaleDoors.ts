@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../../../utils';
+import { throwIfAborted, yieldToEventLoop } from '../../../utils';
 import type { DoorResult } from '../../api/records';
 import { calculateDoor } from './calculateDoor';
 import { findCatalogChanges, type CatalogChange } from './catalogChanges';
@@ -54,8 +54,7 @@ export async function findStaleDoors<T extends CalculatedDoor>(
     if (!staleDoor) continue;
     staleDoors.push(staleDoor);
     if (staleDoors.length % DOORS_PER_TASK === 0) await yieldToEventLoop();
-    if (signal?.aborted)
-      throw Object.assign(new Error('signal is aborted'), { name: 'AbortError' });
+    throwIfAborted(signal);
   }
   return staleDoors;
 }

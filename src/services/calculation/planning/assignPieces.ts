@@ -1,3 +1,4 @@
+import { clamp, groupBy } from '../../../utils';
 import type { PlannedPiece } from '../../api/records';
 import type { CuttingPattern } from '../cutting';
 import { comparePieces, toPlannedPiece } from './pieces';
@@ -12,13 +13,8 @@ export interface LabelledPattern {
 type PieceStacks = Map<number, CountedPiece[]>;
 
 function stackByLength(pieces: readonly CountedPiece[]): PieceStacks {
-  const stacks: PieceStacks = new Map();
-  for (const piece of [...pieces].sort(comparePieces).reverse()) {
-    const stack = stacks.get(piece.lengthMm) ?? [];
-    stack.push({ ...piece });
-    stacks.set(piece.lengthMm, stack);
-  }
-  return stacks;
+  const copies = pieces.map((piece) => ({ ...piece }));
+  return groupBy(copies.sort(comparePieces).reverse(), (piece) => piece.lengthMm);
 }
 
 function peekPiece(stacks: PieceStacks, lengthMm: number): CountedPiece {
@@ -58,7 +54,7 @@ export function assignPieces(
   const labelledPatterns: LabelledPattern[] = [];
   for (const { lengthsMm, barCount } of patterns) {
     for (let unlabelledCount = barCount; unlabelledCount > 0;) {
-      const runCount = Math.min(Math.max(countUniformBars(stacks, lengthsMm), 1), unlabelledCount);
+      const runCount = clamp(countUniformBars(stacks, lengthsMm), 1, unlabelledCount);
       labelledPatterns.push({
         pieces: lengthsMm.map((lengthMm) => takePieces(stacks, lengthMm, runCount)),
         barCount: runCount,

@@ -1,7 +1,7 @@
-import type { CutMarkInput, CutPlanInput } from '../../api/records';
+import { compareText, groupBy } from '../../../utils';
+import type { CutMarkInput } from '../../api/records';
 import { getProfilePlan, type ProfileSource } from './getProfilePlan';
 import { type DoorDemand, getProfileColorKey, groupPieces } from './groupPieces';
-import { compareText } from './pieces';
 import type { MarkedIndexes } from './readStoredBars';
 import type { PlannableDoor, PlanningSource, ProfilePlan } from './types';
 
@@ -23,15 +23,6 @@ function indexMarks(cutMarks: readonly CutMarkInput[]): MarkedIndexes {
     if (isCut) indexes.set(planId, (indexes.get(planId) ?? new Set<number>()).add(barIndex));
   }
   return indexes;
-}
-
-function groupRecords(cutPlans: readonly CutPlanInput[]): Map<string, CutPlanInput[]> {
-  const recordsByKey = new Map<string, CutPlanInput[]>();
-  for (const record of cutPlans) {
-    const key = getProfileColorKey(record.profileId, record.color);
-    recordsByKey.set(key, [...(recordsByKey.get(key) ?? []), record]);
-  }
-  return recordsByKey;
 }
 
 function createPieceLabeller(doors: readonly PlannableDoor[]): ProfileSource['labelPiece'] {
@@ -87,7 +78,9 @@ function getCachedProfilePlan(cache: DoorsCache, source: ProfileSource): Profile
 export function getProfilePlans(source: PlanningSource): ProfilePlan[] {
   const { doors, catalog } = source;
   const { kerfMm, endTrimMm } = source.workshop;
-  const recordsByKey = groupRecords(source.cutPlans);
+  const recordsByKey = groupBy(source.cutPlans, ({ profileId, color }) =>
+    getProfileColorKey(profileId, color),
+  );
   const cache = getDoorsCache(doors);
   const shared = { markedIndexes: indexMarks(source.cutMarks), labelPiece: cache.labelPiece };
 

@@ -1,3 +1,4 @@
+import { compareText } from '../../../utils';
 import type { PlannedPiece } from '../../api/records';
 import type { CountedPiece } from './types';
 
@@ -14,12 +15,6 @@ export function getPieceKey(piece: PlannedPiece): string {
 export function toPlannedPiece(piece: PlannedPiece): PlannedPiece {
   const { doorId, doorLabel, partName, lengthMm, startAngle, endAngle } = piece;
   return { doorId, doorLabel, partName, lengthMm, startAngle, endAngle };
-}
-
-/** Compares code units: `localeCompare` differs between devices, and plans must not. */
-export function compareText(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
 }
 
 /** A total order, longest first, that does not depend on the order of the doors. */

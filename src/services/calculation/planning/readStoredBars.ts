@@ -1,5 +1,6 @@
+import { compareText } from '../../../utils';
 import type { BarPattern, CutPlanInput, PlannedPiece } from '../../api/records';
-import { compareText, getPieceKey } from './pieces';
+import { getPieceKey } from './pieces';
 import type { BarGroup, PlannedBar } from './types';
 
 /** The indexes of the bars marked as cut, by plan id. */

@@ -1,11 +1,5 @@
-import {
-  comparePieces,
-  compareText,
-  getPieceKey,
-  getShapeKey,
-  type PieceTally,
-  toPlannedPiece,
-} from './pieces';
+import { compareText, groupBy } from '../../../utils';
+import { comparePieces, getPieceKey, getShapeKey, type PieceTally, toPlannedPiece } from './pieces';
 import type { CountedPiece, ReassignedPiece } from './types';
 
 export interface PieceBalance {
@@ -33,10 +27,7 @@ function compareByKey(first: CountedPiece, second: CountedPiece): number {
 
 function reassignSparePieces(needed: CountedPiece[], spare: CountedPiece[]): ReassignedPiece[] {
   if (spare.length === 0) return [];
-  const spareByShape = new Map<string, CountedPiece[]>();
-  for (const piece of [...spare].sort(compareByKey)) {
-    spareByShape.set(getShapeKey(piece), [...(spareByShape.get(getShapeKey(piece)) ?? []), piece]);
-  }
+  const spareByShape = groupBy([...spare].sort(compareByKey), getShapeKey);
 
   const reassignedPieces: ReassignedPiece[] = [];
   const targets = needed.filter((piece) => spareByShape.has(getShapeKey(piece)));

@@ -1,9 +1,8 @@
-import { Fraction, roundHalfUp, toFraction } from '../../../utils';
+import { Fraction, MM2_PER_M2, roundHalfUp, toFraction } from '../../../utils';
 import type { DoorSpec } from '../../api/records';
 
 type SizedDoor = Pick<DoorSpec, 'widthMm' | 'heightMm' | 'qty' | 'priceOverride'>;
 
-const MM2_PER_M2 = 1_000_000;
 const AREA_DECIMALS = 2;
 
 export function getAreaM2(size: { widthMm: number; heightMm: number }): Fraction {

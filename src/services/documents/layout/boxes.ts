@@ -126,8 +126,3 @@ export function createColumns(
     };
   };
 }
-
-/** Groups `items` in twos, for content that is printed two to a row. */
-export function splitIntoPairs<TItem>(items: readonly TItem[]): [TItem, TItem | undefined][] {
-  return items.flatMap((item, index) => (index % 2 === 0 ? [[item, items[index + 1]]] : []));
-}

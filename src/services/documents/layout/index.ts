@@ -10,7 +10,6 @@ export {
   createSpacer,
   createStack,
   createText,
-  splitIntoPairs,
 } from './boxes';
 export { renderPages, type Section } from './renderPages';
 export { CELL_PADDING_X_PX, PAGE_WIDTH_PX, type TextStyle } from './styles';
