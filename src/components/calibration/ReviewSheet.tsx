@@ -12,8 +12,7 @@ import {
   type SystemCalibration,
   type SystemRecords,
 } from '../../services/calculation/calibration';
-import { formatPlainDecimal } from '../../utils';
-import { formatSize, joinDetails } from '../../utils/formatMeasures';
+import { formatPlainDecimal, formatSize, joinDetails } from '../../utils';
 import { PaneSection, PartList } from '../doors/DoorContents';
 import { useDoorErrorText } from '../doors/useDoorErrorText';
 import { Banner, Button, ListRow, RowGroup, Section, Sheet } from '../ui';

@@ -19,7 +19,7 @@ import {
   parseMeasurementsMm,
   parseSampleSize,
 } from '../../services/library/sampleForm';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import { DrawingCard } from '../doors/DrawingCard';
 import { Note } from '../library/Note';
 import {

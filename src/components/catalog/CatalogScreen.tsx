@@ -12,7 +12,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import { sortByName } from '../../services/catalog/listing';
 import { createSystem } from '../../services/catalog/newRecords';
-import { matchesQuery } from '../../utils/matchesQuery';
+import { matchesQuery } from '../../utils';
 import {
   ActionSheet,
   Chips,

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProfileSystem } from '../../services/api/records';
 import type { SystemSummary } from '../../services/catalog/summaries';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import { ShareSystemSheet } from '../library/ShareSystemSheet';
 import { ActionTiles, Banner, Card, Column, Text } from '../ui';
 import { BulkPriceSheet } from './BulkPriceSheet';

@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLanguage } from '../../hooks/useLanguage';
 import { type BarGroup, getBarYieldPct, isBarCut } from '../../services/calculation/planning';
-import { formatDecimal } from '../../utils';
-import { joinDetails } from '../../utils/formatMeasures';
+import { formatDecimal, joinDetails } from '../../utils';
 import { BarDiagram } from '../drawing';
 import { MIN_TOUCH_SIZE, Row, RowGroup, spacing, Text, Touchable } from '../ui';
 import { CutCheckbox } from './CutCheckbox';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type BarGroup, isBarCut, mergeEqualPieces } from '../../services/calculation/planning';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import { AmountRow, Button, RowGroup, Sheet } from '../ui';
 import { BarNumberPicker } from './BarNumberPicker';
 import { CutCounter } from './CutCounter';

@@ -9,7 +9,7 @@ import {
   type ProfilePlan,
   type ReassignedPiece,
 } from '../../services/calculation/planning';
-import { formatAngles, joinDetails } from '../../utils/formatMeasures';
+import { formatAngles, joinDetails } from '../../utils';
 import { Banner } from '../ui';
 
 function formatPiece({ doorLabel, partName, lengthMm, pieceCount }: CountedPiece): string {

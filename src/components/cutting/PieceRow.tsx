@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type BarPiece, getPieceFill, resolvePaint } from '../../services/drawing';
-import { formatAngles } from '../../utils/formatMeasures';
+import { formatAngles } from '../../utils';
 import { AngleIcon } from '../drawing';
 import { useDrawingPalette } from '../drawing/useDrawingPalette';
 import { Column, radius, Row, spacing, Text } from '../ui';

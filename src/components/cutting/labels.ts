@@ -7,7 +7,7 @@ import {
   type PlannedBar,
   type ProfilePlan,
 } from '../../services/calculation/planning';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 
 export function formatProfileTitle(profile: ProfileSnapshot | null, t: TFunction): string {
   return profile ? joinDetails([profile.code, profile.name]) : t('cutting.deletedProfile');

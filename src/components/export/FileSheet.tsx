@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import type { DocumentFile } from '../../hooks/useDocumentFile';
 import { useServices } from '../../hooks/useServices';
 import type { DocumentKind } from '../../services/documents';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import { Banner, Button, ListRow, Row, RowGroup, Sheet, useToast } from '../ui';
 import { DOCUMENT_ICONS } from './documentIcons';
 

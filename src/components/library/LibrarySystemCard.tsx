@@ -7,7 +7,7 @@ import { useCatalog } from '../../hooks/useCatalog';
 import type { LibrarySystemSummary } from '../../hooks/useLibrary';
 import { getModelElevation } from '../../services/calculation/door';
 import { isSameName } from '../../services/library/importForm';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import { DoorElevation } from '../drawing';
 import { Badge, Card, Column, Icon, Row, Text } from '../ui';
 

@@ -6,7 +6,7 @@ import type { Catalog } from '../../services/calculation/catalog';
 import { getGlassLabel } from '../../services/calculation/door';
 import type { PriceTexts } from '../../services/library/importForm';
 import type { MissingPrice } from '../../services/library/missingPrices';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import { FormNumberField, Section } from '../ui';
 
 const SECTION_KINDS = ['pricePerKg', 'pricePerBar', 'weight', 'glass', 'accessory'] as const;

@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useLanguage } from '../../hooks/useLanguage';
 import type { PaneMaterial } from '../../services/calculation/materials';
-import { formatInteger, formatPlainDecimal } from '../../utils';
-import { formatSize, formatSquareMetres } from '../../utils/formatMeasures';
+import { formatInteger, formatPlainDecimal, formatSize, formatSquareMetres } from '../../utils';
 import { ListRow, Row, spacing, Text } from '../ui';
 import type { MaterialRow } from './materialItems';
 import { ProfileMaterialRow } from './ProfileMaterialRow';

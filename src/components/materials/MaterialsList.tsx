@@ -6,7 +6,7 @@ import { useSyncNow } from '../../hooks/useSyncStatus';
 import { getProfileLabel } from '../../services/calculation/door';
 import type { Materials } from '../../services/calculation/materials';
 import { countPieces } from '../../services/calculation/planning';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import { Banner, Column, GroupedRow, List, SectionHeader, spacing } from '../ui';
 import { listMaterialItems, type MaterialItem } from './materialItems';
 import { MaterialRowContent } from './MaterialRowContent';

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Materials } from '../../services/calculation/materials';
-import { formatInteger, formatMoney } from '../../utils';
-import { formatSquareMetres, formatWeight } from '../../utils/formatMeasures';
+import { formatInteger, formatMoney, formatSquareMetres, formatWeight } from '../../utils';
 import { Figure } from '../cutting/Figure';
 import { Button, Card, Row, Stat } from '../ui';
 

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useLanguage } from '../../hooks/useLanguage';
 import { calculatePurchaseCost, type ProfileMaterial } from '../../services/calculation/materials';
-import { formatInteger, formatMoney } from '../../utils';
-import { formatMetres, formatWeight, joinDetails } from '../../utils/formatMeasures';
+import { formatInteger, formatMetres, formatMoney, formatWeight, joinDetails } from '../../utils';
 import { formatProfileTitle } from '../cutting/labels';
 import { ListRow } from '../ui';
 

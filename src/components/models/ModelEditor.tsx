@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '../../hooks/useCatalog';
 import { getMissingConstants } from '../../services/calculation/door';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import { useLifecycleActions } from '../catalog/useLifecycleActions';
 import { ActionMenu, Banner, Button, Screen, SegmentedControl } from '../ui';
 import type { OpenedModel } from './editorTypes';

@@ -22,7 +22,7 @@ import {
 } from '../../services/catalog/modelProblems';
 import { createRule } from '../../services/catalog/newRecords';
 import { MAX_RULES_PER_MODEL } from '../../services/limits';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import { useToast } from '../ui';
 import type { EditorTabProps } from './editorTypes';
 import { FormulaRow } from './FormulaRow';

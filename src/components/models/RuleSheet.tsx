@@ -7,7 +7,7 @@ import type { CutAngle, PartRule } from '../../services/api/records';
 import { createModelScope, getGlassLabel } from '../../services/calculation/door';
 import { listSelectable, listSystemRecords } from '../../services/catalog/listing';
 import { createRuleSchema, RULE_FORMULA_FIELDS } from '../../services/catalog/modelForm';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import {
   Column,
   FormSegmentedControl,

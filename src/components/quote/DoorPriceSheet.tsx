@@ -12,8 +12,7 @@ import {
 } from '../../services/calculation/pricing';
 import { toFormValues } from '../../services/doors/formSchema';
 import { doorPriceSchema } from '../../services/forms/quoteSchemas';
-import { formatDecimal, formatPlainDecimal } from '../../utils';
-import { formatSize, joinDetails } from '../../utils/formatMeasures';
+import { formatDecimal, formatPlainDecimal, formatSize, joinDetails } from '../../utils';
 import {
   Banner,
   Button,

@@ -8,7 +8,7 @@ import { type DocumentFile, useDocumentFile } from '../../hooks/useDocumentFile'
 import { useLanguage } from '../../hooks/useLanguage';
 import type { QuoteRevision } from '../../services/api/records';
 import { formatTimestamp, listQuoteTotalRows } from '../../services/documents';
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import { ExportProgress } from '../export/ExportProgress';
 import { FileSheet } from '../export/FileSheet';
 import { ProjectGate } from '../projects/ProjectGate';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { matchesQuery } from '../../utils/matchesQuery';
+import { matchesQuery } from '../../utils';
 import { RowGroup } from './Card';
 import type { ChoiceProps } from './Chips';
 import { NoResultsState } from './EmptyState';

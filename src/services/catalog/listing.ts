@@ -1,4 +1,4 @@
-import { matchesQuery } from '../../utils/matchesQuery';
+import { matchesQuery } from '../../utils';
 import type { DoorModelInput, ModelType } from '../api/records';
 import type { Catalog } from '../calculation/catalog';
 

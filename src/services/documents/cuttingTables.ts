@@ -1,5 +1,10 @@
-import { formatDecimal, splitIntoPairs } from '../../utils';
-import { formatAngles, formatWeight, joinDetails } from '../../utils/formatMeasures';
+import {
+  formatAngles,
+  formatDecimal,
+  formatWeight,
+  joinDetails,
+  splitIntoPairs,
+} from '../../utils';
 import { mergeEqualPieces } from '../calculation/planning';
 import { drawBar } from '../drawing';
 import { createTableHeading } from './columns';

@@ -1,5 +1,4 @@
-import { clamp } from '../../utils';
-import { formatSize, joinDetails } from '../../utils/formatMeasures';
+import { clamp, formatSize, joinDetails } from '../../utils';
 import { drawElevation } from '../drawing';
 import { layOutDoorTables } from './doorTables';
 import {

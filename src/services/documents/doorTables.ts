@@ -1,5 +1,11 @@
-import { formatPlainDecimal, roundHalfUp, splitIntoPairs, toFraction } from '../../utils';
-import { formatAngles, formatSize } from '../../utils/formatMeasures';
+import {
+  formatAngles,
+  formatPlainDecimal,
+  formatSize,
+  roundHalfUp,
+  splitIntoPairs,
+  toFraction,
+} from '../../utils';
 import { drawAngleIcon, type EndAngles } from '../drawing';
 import { MAX_MEASURE_DECIMALS } from '../limits';
 import { createCheckColumn } from './columns';

@@ -1,4 +1,4 @@
-import { formatArea, formatSize } from '../../utils/formatMeasures';
+import { formatArea, formatSize } from '../../utils';
 import type { GlassMaterial, PaneMaterial } from '../calculation/materials';
 import { createCheckColumn, createTableHeading } from './columns';
 import { layOutTable, type Table } from './layout';

@@ -1,5 +1,4 @@
-import { Fraction, groupBy, toFraction } from '../../utils';
-import { formatWeight, joinDetails } from '../../utils/formatMeasures';
+import { formatWeight, Fraction, groupBy, joinDetails, toFraction } from '../../utils';
 import type { Locale } from './locale';
 import type { BarOrder, OrderItems } from './types';
 

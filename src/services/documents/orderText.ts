@@ -1,5 +1,4 @@
-import { formatPlainDecimal } from '../../utils';
-import { formatSize, joinDetails } from '../../utils/formatMeasures';
+import { formatPlainDecimal, formatSize, joinDetails } from '../../utils';
 import type { Language } from '../api/records';
 import { describeGlassTotal, getGlassTitle, sortPanes } from './glassTables';
 import { createLocale, formatTimestamp, type Locale } from './locale';

@@ -1,4 +1,4 @@
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import {
   createColumns,
   createImage,

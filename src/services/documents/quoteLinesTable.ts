@@ -1,5 +1,4 @@
-import { formatDecimal, formatInteger } from '../../utils';
-import { formatSize, joinDetails } from '../../utils/formatMeasures';
+import { formatDecimal, formatInteger, formatSize, joinDetails } from '../../utils';
 import type { QuoteLine } from '../api/records';
 import { drawElevation } from '../drawing';
 import {

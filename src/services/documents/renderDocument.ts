@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { joinDetails } from '../../utils/formatMeasures';
+import { joinDetails } from '../../utils';
 import type { Language } from '../api/records';
 import { createPdfFileName } from './fileName';
 import { renderPages, type Section } from './layout';
