@@ -19,7 +19,8 @@ const API_URL = `http://127.0.0.1:${DEV_API_PORT}`;
 async function loadDemoWorkshop(): Promise<void> {
   await waitUntilHealthy(API_URL);
   try {
-    await (await WorkshopSeeder.create(API_URL, DEMO_LOGIN)).saveDemo();
+    const seeder = await WorkshopSeeder.create(API_URL, DEMO_LOGIN);
+    await seeder.saveDemo();
   } catch (error) {
     // An earlier run created the demo workshop; keep what the developer has changed in it.
     if (toFailure(error).code !== 'email_taken') throw error;

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import path from 'node:path';
+
+import { resolvePathArgument } from '../dev/commandLine';
 
 const [outputDirectory, ...playwrightArgs] = process.argv.slice(2);
 if (!outputDirectory) {
@@ -19,7 +20,7 @@ const { status } = spawnSync(
     stdio: 'inherit',
     env: {
       ...process.env,
-      SCREENSHOT_DIRECTORY: path.resolve(process.env.INIT_CWD ?? '.', outputDirectory),
+      SCREENSHOT_DIRECTORY: resolvePathArgument(outputDirectory),
     },
   },
 );

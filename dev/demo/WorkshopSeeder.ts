@@ -1,8 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 
 import { createApi, readData, type Api, type Tokens } from '../../src/services/api/client';
+import { CATALOG_KINDS } from '../../src/services/api/kinds';
 import type { WorkshopInput } from '../../src/services/api/records';
-import type { Catalog } from '../../src/services/calculation/catalog';
+import { type CatalogLists, createCatalog } from '../createCatalog';
 import {
   buildProject,
   type BuiltProject,
@@ -11,13 +12,7 @@ import {
 } from './buildProject';
 import { addDemoPrices, DEMO_SETTINGS } from './demoCatalog';
 import { DEMO_PROJECTS } from './demoProjects';
-
-export interface Login {
-  email: string;
-  password: string;
-}
-
-type CatalogRecords = { [K in keyof Catalog]?: Catalog[K][string][] };
+import type { Login } from './login';
 
 const CATALOG_PATHS = {
   systems: '/catalog/systems',
@@ -27,7 +22,6 @@ const CATALOG_PATHS = {
   accessorySets: '/catalog/accessory-sets',
   models: '/models',
 } as const;
-const CATALOG_KINDS = Object.keys(CATALOG_PATHS) as (keyof Catalog)[];
 
 /** Creates an account and returns an API client that is signed in to it. */
 export async function signUp(apiUrl: string, login: Login): Promise<Api> {
@@ -73,16 +67,7 @@ export class WorkshopSeeder {
     const page = await readData(this.api.GET('/sync', { params: { query } }));
     if (!page.workshop || page.nextCursor)
       throw new Error('The index does not fit one /sync page.');
-    const indexById = <T extends { id: string }>(records: T[]): Record<string, T> =>
-      Object.fromEntries(records.map((record) => [record.id, record]));
-    const catalog = {
-      systems: indexById(page.systems),
-      profiles: indexById(page.profiles),
-      glassTypes: indexById(page.glassTypes),
-      accessories: indexById(page.accessories),
-      accessorySets: indexById(page.accessorySets),
-      models: indexById(page.models),
-    };
+    const catalog = createCatalog(page);
     return { workshop: page.workshop, catalog, modelIdsByKey: this.modelIdsByKey };
   }
 
@@ -92,7 +77,7 @@ export class WorkshopSeeder {
   }
 
   /** A `DoorPlan` names each of these models by its name. */
-  async saveCatalog(records: CatalogRecords): Promise<void> {
+  async saveCatalog(records: Partial<CatalogLists>): Promise<void> {
     for (const kind of CATALOG_KINDS) {
       const body = toWriteBody<object>(records[kind] ?? []);
       // The path and the records vary together, which the client's types cannot express.

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import { createFileCatalog } from '../../src/services/library/systemFile';
+import { createFileCatalog } from '../createCatalog';
 import type { ExpandedSystem } from '../library/loadLibrary';
 import type { WorkshopData } from './buildProject';
 import { addDemoPrices, DEMO_SETTINGS } from './demoCatalog';

@@ -1,1 +1,6 @@
-export const DEMO_LOGIN = { email: 'demo@example.com', password: 'cuachuan-demo' };
+export interface Login {
+  email: string;
+  password: string;
+}
+
+export const DEMO_LOGIN: Login = { email: 'demo@example.com', password: 'cuachuan-demo' };

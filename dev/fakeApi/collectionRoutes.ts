@@ -24,14 +24,14 @@ export function checkProjectIsLive(workshop: FakeWorkshop, projectId: string): v
 }
 
 /** Returns the row of `id`, and the profiles and models that go with it when it is a system. */
-function listFamily(workshop: FakeWorkshop, id: string): Row[] {
+function listCascadingRows(workshop: FakeWorkshop, id: string): Row[] {
   return [...workshop.rows.values()].filter(
     ({ record }) => record.id === id || ('systemId' in record && record.systemId === id),
   );
 }
 
-function isInUse(workshop: FakeWorkshop, family: Row[]): boolean {
-  const ids = new Set(family.map(({ record }) => record.id));
+function isInUse(workshop: FakeWorkshop, cascadingRows: Row[]): boolean {
+  const ids = new Set(cascadingRows.map(({ record }) => record.id));
   const doors = workshop.list('doors').filter((door) => workshop.find('projects', door.projectId));
   return [...workshop.list('models'), ...workshop.list('accessorySets'), ...doors].some(
     (record) => !ids.has(record.id) && getReferencedIds(record).some((id) => ids.has(id)),
@@ -41,14 +41,14 @@ function isInUse(workshop: FakeWorkshop, family: Row[]): boolean {
 function setDeleted(workshop: FakeWorkshop, id: string, isDeleted: boolean): { revision: number } {
   const { kind, record } = workshop.getRow(id);
   const projectId = getProjectId(record);
-  const family = listFamily(workshop, id);
+  const cascadingRows = listCascadingRows(workshop, id);
   if (projectId !== null) checkProjectIsLive(workshop, projectId);
-  if (isDeleted && isCatalogKind(kind) && isInUse(workshop, family)) {
+  if (isDeleted && isCatalogKind(kind) && isInUse(workshop, cascadingRows)) {
     throw new FakeApiError(409, 'in_use');
   }
 
   workshop.revision += 1;
-  for (const row of family) workshop.stamp(row.record.id, {}, isDeleted);
+  for (const row of cascadingRows) workshop.stamp(row.record.id, {}, isDeleted);
   if (projectId !== null) workshop.summarizeProjects([projectId]);
   for (const row of workshop.rows.values()) {
     if (!isDeleted && getProjectId(row.record) === id)

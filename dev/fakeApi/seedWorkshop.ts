@@ -1,16 +1,12 @@
 import { RECORD_KINDS, type InputByKind, type RecordKind } from '../../src/services/api/kinds';
 import type { WorkshopInput } from '../../src/services/api/records';
+import type { Login } from '../demo/login';
 import type { FakeApi } from './createFakeApi';
 import type { FakeWorkshop } from './FakeWorkshop';
 
 export type WorkshopRecords = { workshop: WorkshopInput } & {
   [K in Exclude<RecordKind, 'workshop'>]?: InputByKind[K][];
 };
-
-export interface Login {
-  email: string;
-  password: string;
-}
 
 /** Creates a workshop with `records`, and an account for each login. The first is its owner. */
 export function seedWorkshop(

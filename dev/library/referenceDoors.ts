@@ -2,8 +2,8 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { calculateDoor, type DoorCalculation } from '../../src/services/calculation/door';
-import { createFileCatalog } from '../../src/services/library/systemFile';
 import { readJsonLines } from '../commandLine';
+import { createFileCatalog } from '../createCatalog';
 import { buildDoorSpec, buildWorkshop } from '../testing/factories';
 import {
   getLibraryModel,

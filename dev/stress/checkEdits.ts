@@ -109,11 +109,12 @@ function checkFinalRecords(
 
 export function checkEdits(ledger: Ledger, serverRecords: AnyRecord[]): string[] {
   const histories = getHistories(ledger);
+  const editFailures = [...ledger.editsByMarker.values()].flatMap((edit) => {
+    const history = histories.get(edit.recordId) ?? [];
+    return [...checkAppliedOnce(edit, history), ...checkOverwrite(ledger, edit, history)];
+  });
   return [
-    ...[...ledger.editsByMarker.values()].flatMap((edit) => {
-      const history = histories.get(edit.recordId) ?? [];
-      return [...checkAppliedOnce(edit, history), ...checkOverwrite(ledger, edit, history)];
-    }),
+    ...editFailures,
     ...checkFinalRecords(ledger, histories, serverRecords),
     ...checkMutationsAreAnswered(ledger),
     ...checkLaterEditWins(ledger),

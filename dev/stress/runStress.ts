@@ -29,7 +29,7 @@ export interface StressReport {
 }
 
 /** Reads the contents of every project into memory, pulling them where the device can. */
-function openProjects({ device }: SimulatedUser): void {
+function loadAllProjects({ device }: SimulatedUser): void {
   for (const { id } of device.runtime.selectors.selectProjects(device.state)) {
     if (!device.getDoors(id)) device.workspace.openProject(id);
   }
@@ -51,7 +51,7 @@ async function runStep(user: SimulatedUser, ledger: Ledger, random: Random): Pro
     device.services.emitNetworkChange(!device.isOffline);
     if (device.isOffline) ledger.countFault('offline periods');
   }
-  openProjects(user);
+  loadAllProjects(user);
   await user.makeEdit();
   ledger.recordQueue(device);
   if (random.isBelow(0.1)) await user.writeBack();
@@ -63,14 +63,16 @@ async function runStep(user: SimulatedUser, ledger: Ledger, random: Random): Pro
   }
 }
 
+interface EditRun {
+  server: StressServer;
+  ledger: Ledger;
+  random: Random;
+  editCount: number;
+}
+
 async function makeEdits(
   users: SimulatedUser[],
-  {
-    server,
-    ledger,
-    random,
-    editCount,
-  }: { server: StressServer; ledger: Ledger; random: Random; editCount: number },
+  { server, ledger, random, editCount }: EditRun,
 ): Promise<void> {
   const periodLength = Math.ceil(editCount / (SERVER_RESTART_COUNT + 1));
   let serverRestart: Promise<void> | undefined;
@@ -94,7 +96,7 @@ async function finishSync(user: SimulatedUser): Promise<void> {
   const { device } = user;
   for (let count = 0; count < MAX_FINAL_SYNC_COUNT; count += 1) {
     await device.reconnect();
-    openProjects(user);
+    loadAllProjects(user);
     await device.workspace.flush();
     await device.sync();
     if (!device.state.connection.failure && device.queue.pendingMutations.length === 0) return;
@@ -120,7 +122,7 @@ async function checkDevices(
     await device.workspace.flush();
     device.isOffline = true;
     await device.restart();
-    openProjects(user);
+    loadAllProjects(user);
     await device.workspace.flush();
     failures.push(...checkConvergence(device, `device ${index} after a restart`, serverRecords));
   }

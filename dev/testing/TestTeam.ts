@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readData } from '../../src/services/api/client';
 import type { DoorInput, DoorSpec } from '../../src/services/api/records';
 import { calculateDoor } from '../../src/services/calculation/door';
-import type { Login } from '../fakeApi/seedWorkshop';
+import type { Login } from '../demo/login';
 import {
   buildDoorSpec,
   buildModel,

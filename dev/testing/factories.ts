@@ -20,6 +20,7 @@ import type {
   Workshop,
 } from '../../src/services/api/records';
 import type { Catalog } from '../../src/services/calculation/catalog';
+import { createCatalog } from '../createCatalog';
 
 export const TEST_TIME = '2026-01-05T02:00:00.000Z';
 
@@ -278,18 +279,14 @@ export interface CatalogRecords {
   models?: DoorModel[];
 }
 
-function indexById<T extends { id: string }>(records: T[]): Record<string, T> {
-  return Object.fromEntries(records.map((record) => [record.id, record]));
-}
-
 /** Each kind that `records` leaves out holds that kind's one default record. */
 export function buildCatalog(records: CatalogRecords = {}): Catalog {
-  return {
-    systems: indexById(records.systems ?? [buildSystem()]),
-    profiles: indexById(records.profiles ?? [buildProfile()]),
-    glassTypes: indexById(records.glassTypes ?? [buildGlassType()]),
-    accessories: indexById(records.accessories ?? [buildAccessory()]),
-    accessorySets: indexById(records.accessorySets ?? [buildAccessorySet()]),
-    models: indexById(records.models ?? [buildModel()]),
-  };
+  return createCatalog({
+    systems: records.systems ?? [buildSystem()],
+    profiles: records.profiles ?? [buildProfile()],
+    glassTypes: records.glassTypes ?? [buildGlassType()],
+    accessories: records.accessories ?? [buildAccessory()],
+    accessorySets: records.accessorySets ?? [buildAccessorySet()],
+    models: records.models ?? [buildModel()],
+  });
 }

@@ -12,6 +12,9 @@ export async function startFakeDevice(options: FakeWorkshopOptions = {}): Promis
   const setup = await setUpFakeWorkshop(options);
   const device = new TestDevice(setup.services);
   await device.runtime.start();
-  if (options.login !== null) (await device.openProject('project-1'))();
+  if (options.login !== null) {
+    const closeProject = await device.openProject('project-1');
+    closeProject();
+  }
   return { ...setup, device };
 }

@@ -1,7 +1,8 @@
 import { createRuntime } from '../../src/services/sync/runtime';
+import type { Login } from '../demo/login';
 import { createFakeApi, type FakeApi } from '../fakeApi/createFakeApi';
 import type { FakeWorkshop } from '../fakeApi/FakeWorkshop';
-import { seedWorkshop, type Login, type WorkshopRecords } from '../fakeApi/seedWorkshop';
+import { seedWorkshop, type WorkshopRecords } from '../fakeApi/seedWorkshop';
 import {
   buildAccessory,
   buildAccessorySet,

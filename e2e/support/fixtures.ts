@@ -3,7 +3,8 @@ import type { TFunction } from 'i18next';
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
-import { WorkshopSeeder, type Login } from '../../dev/demo/WorkshopSeeder';
+import type { Login } from '../../dev/demo/login';
+import { WorkshopSeeder } from '../../dev/demo/WorkshopSeeder';
 import { createI18n } from '../../src/services/i18n/i18n';
 import { API_URL } from './addresses';
 

@@ -1,4 +1,5 @@
-import { signUp, type Login, type WorkshopSeeder } from '../../dev/demo/WorkshopSeeder';
+import type { Login } from '../../dev/demo/login';
+import { signUp, type WorkshopSeeder } from '../../dev/demo/WorkshopSeeder';
 import { readData } from '../../src/services/api/client';
 import { API_URL } from './addresses';
 import { createLogin } from './fixtures';
