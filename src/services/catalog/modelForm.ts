@@ -47,27 +47,16 @@ export type ModelFormValues = z.input<typeof modelSchema>;
 export type ModelFormOutput = z.output<typeof modelSchema>;
 
 export function toModelFormValues(model: DoorModelInput): ModelFormValues {
-  const {
-    name,
-    systemId,
-    type,
-    imageUri,
-    defaultAccessorySetId,
-    layout,
-    parameters,
-    variables,
-    rules,
-  } = model;
   return {
-    name,
-    systemId,
-    type,
-    imageUri,
-    defaultAccessorySetId,
-    layout,
-    parameters,
-    variables,
-    rules,
+    name: model.name,
+    systemId: model.systemId,
+    type: model.type,
+    imageUri: model.imageUri,
+    defaultAccessorySetId: model.defaultAccessorySetId,
+    layout: model.layout,
+    parameters: model.parameters,
+    variables: model.variables,
+    rules: model.rules,
     panels: String(model.panels),
     minW: String(model.minW),
     maxW: String(model.maxW),

@@ -1,17 +1,17 @@
-import { roundHalfUp } from '../../utils';
 import type { PartRule } from '../api/records';
 import type { Catalog } from '../calculation/catalog';
 import {
   createModelScope,
   findDuplicateNames,
   type FormulaOutcome,
+  hasPartRecord,
   type ModelAtSize,
+  toOutcome,
 } from '../calculation/door';
 import {
   catchFormulaError,
-  checkFormula,
   evaluateFormula,
-  FormulaError,
+  type FormulaError,
   type FormulaErrorCode,
   type FormulaScope,
 } from '../calculation/formula';
@@ -31,13 +31,8 @@ export function previewFormula(
   scope: FormulaScope,
   fractionDigits = 0,
 ): FormulaOutcome {
-  const value = catchFormulaError(() => {
-    checkFormula(expression, scope);
-    return evaluateFormula(expression, scope);
-  });
-  return value instanceof FormulaError
-    ? { value: null, error: value }
-    : { value: roundHalfUp(value, fractionDigits), error: null };
+  const value = catchFormulaError(() => evaluateFormula(expression, scope));
+  return toOutcome(value, fractionDigits);
 }
 
 /** Whether the formula is wrong at every size, which blocks saving its model. */
@@ -61,13 +56,8 @@ export function listRuleExpressions(rule: PartRule): string[] {
 }
 
 /** Whether the rule's profile, glass type or accessory has been deleted. */
-export function isRuleRecordMissing({ kind, refId }: PartRule, catalog: Catalog): boolean {
-  const records = {
-    profile: catalog.profiles,
-    glass: catalog.glassTypes,
-    accessory: catalog.accessories,
-  }[kind];
-  return refId !== null && !(refId in records);
+export function isRuleRecordMissing(rule: PartRule, catalog: Catalog): boolean {
+  return rule.refId !== null && !hasPartRecord(rule, catalog);
 }
 
 export type ModelPart = 'values' | 'parts' | 'layout';

@@ -1,7 +1,7 @@
 import type { DoorModelInput, ProfileSystemInput } from '../api/records';
 import type { Catalog } from '../calculation/catalog';
 import type { ModelFormulas } from '../calculation/door';
-import { catchFormulaError, FormulaError, parseFormula } from '../calculation/formula';
+import { listNameKeys } from '../calculation/formula';
 import { listSystemRecords } from './listing';
 
 function listExpressions({ parameters, variables, layout, rules }: ModelFormulas): string[] {
@@ -16,9 +16,7 @@ function listExpressions({ parameters, variables, layout, rules }: ModelFormulas
 
 function mentionsName(expression: string, name: string): boolean {
   const key = name.toLowerCase();
-  if (!expression.toLowerCase().includes(key)) return false;
-  const formula = catchFormulaError(() => parseFormula(expression));
-  return !(formula instanceof FormulaError) && formula.names.some((node) => node.key === key);
+  return expression.toLowerCase().includes(key) && listNameKeys(expression).includes(key);
 }
 
 /** The system's models that name the constant anywhere, also in a part that they omit. */

@@ -137,7 +137,12 @@ export function createNextFormValues(saved: DoorFormValues, label: string): Door
   const { modelId, color, glassTypeId, accessorySetId, opensInward, priceOverride } = saved;
   return {
     ...BLANK_VALUES,
-    ...{ modelId, label, color, glassTypeId, accessorySetId, opensInward },
+    modelId,
+    label,
+    color,
+    glassTypeId,
+    accessorySetId,
+    opensInward,
     parameters: Object.fromEntries(Object.keys(saved.parameters).map((name) => [name, ''])),
     priceOverride: priceOverride.mode === 'perM2' ? priceOverride : BLANK_VALUES.priceOverride,
   };

@@ -103,7 +103,11 @@ export function previewDoor(input: PreviewInput): DoorPreview {
   if (!sizes.success) {
     const messages = sizes.error.issues.map(({ path, message }) => [path.join('.'), message]);
     return {
-      ...{ result: null, keptResult: null, keptReason: null, errors: [], pricing: null },
+      result: null,
+      keptResult: null,
+      keptReason: null,
+      errors: [],
+      pricing: null,
       sizeMessages: Object.fromEntries(messages),
       parameterDefaultsMm: {},
       elevation: typicalElevation,

@@ -45,7 +45,8 @@ export function selectPricedRecords(catalog: Catalog, systemId?: string): Priced
 export function selectUsedRecords(catalog: Catalog, doors: readonly DoorResult[]): PricedRecords {
   const usedIds = new Set(
     doors.flatMap(({ snapshot, accessories }) => [
-      ...[...snapshot.profiles, ...snapshot.glassTypes].map(({ id }) => id),
+      ...snapshot.profiles.map(({ id }) => id),
+      ...snapshot.glassTypes.map(({ id }) => id),
       ...accessories.map(({ accessoryId }) => accessoryId),
     ]),
   );

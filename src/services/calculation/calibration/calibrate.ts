@@ -8,15 +8,10 @@ import {
   getUsedConstants,
   type ModelAtSize,
 } from '../door';
-import { catchFormulaError, evaluateFormula, FormulaError, parseFormula } from '../formula';
+import { catchFormulaError, evaluateFormula, FormulaError, listNameKeys } from '../formula';
 import type { Calibration, MeasurableConstant, MeasurementError, Sample } from './types';
 
 type ConstantValues = ReadonlyMap<string, number | null>;
-
-function listNameKeys(expression: string): string[] {
-  const formula = catchFormulaError(() => parseFormula(expression));
-  return formula instanceof FormulaError ? [] : formula.names.map(({ key }) => key);
-}
 
 /** The constants that a door of the model can give. Those of its variables come first. */
 export function getMeasurableConstants({
@@ -40,7 +35,7 @@ function applyValues(constants: SystemConstant[], values: ConstantValues): Syste
   });
 }
 
-function withValues(door: ModelAtSize, values: ConstantValues): ModelAtSize {
+function applyValuesToDoor(door: ModelAtSize, values: ConstantValues): ModelAtSize {
   return { ...door, system: { constants: applyValues(door.system.constants, values) } };
 }
 
@@ -50,7 +45,7 @@ function predictLengthMm(
   constant: MeasurableConstant,
   value: number | null,
 ): number | null {
-  const scope = createModelScope(withValues(door, new Map([[constant.name, value]])));
+  const scope = createModelScope(applyValuesToDoor(door, new Map([[constant.name, value]])));
   return evaluateLength(constant.calibration.measurementExpr, scope).value;
 }
 
@@ -103,10 +98,11 @@ export function calibrate(sample: Sample): Calibration {
   }
 
   const errors = new Map<string, MeasurementError>();
-  for (let pendingCount = Infinity; pendingMeasurementsMm.size < pendingCount;) {
+  let pendingCount = Infinity;
+  while (pendingMeasurementsMm.size < pendingCount) {
     pendingCount = pendingMeasurementsMm.size;
     for (const [constant, measuredMm] of pendingMeasurementsMm) {
-      const solution = solveConstant(withValues(sample, values), constant, measuredMm);
+      const solution = solveConstant(applyValuesToDoor(sample, values), constant, measuredMm);
       if (solution === null) continue;
       pendingMeasurementsMm.delete(constant);
       if (typeof solution === 'number') values.set(constant.name, solution);
@@ -114,7 +110,7 @@ export function calibrate(sample: Sample): Calibration {
     }
   }
 
-  const calibratedDoor = withValues(sample, values);
+  const calibratedDoor = applyValuesToDoor(sample, values);
   const modelLengthsMm = listModelLengthsMm(calibratedDoor);
   const scope = createModelScope(calibratedDoor);
 

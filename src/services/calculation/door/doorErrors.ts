@@ -57,7 +57,7 @@ export function findOptionErrors(
   return errors;
 }
 
-function hasPartRecord({ kind, refId }: PartRule, catalog: Catalog): boolean {
+export function hasPartRecord({ kind, refId }: PartRule, catalog: Catalog): boolean {
   if (refId === null) return kind === 'glass';
   const records = {
     profile: catalog.profiles,

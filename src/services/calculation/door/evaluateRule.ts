@@ -30,7 +30,7 @@ export interface RuleOutcome {
 
 export const UNUSED_OUTCOME: FormulaOutcome = { value: null, error: null };
 
-function toOutcome(value: Fraction | FormulaError, fractionDigits: number): FormulaOutcome {
+export function toOutcome(value: Fraction | FormulaError, fractionDigits: number): FormulaOutcome {
   if (value instanceof FormulaError) return { value: null, error: value };
   return { value: roundHalfUp(value, fractionDigits), error: null };
 }

@@ -6,10 +6,10 @@ export {
   type CatalogChange,
 } from './catalogChanges';
 export { findModelRecords } from './catalogValues';
-export { findOptionErrors, getSizeRanges, type SizeRange } from './doorErrors';
+export { findOptionErrors, getSizeRanges, hasPartRecord, type SizeRange } from './doorErrors';
 export { getModelElevation, getTypicalSize } from './elevation';
 export { evaluateModel, type ModelOutcome } from './evaluateModel';
-export { evaluateLength, type FormulaOutcome, type RuleOutcome } from './evaluateRule';
+export { evaluateLength, toOutcome, type FormulaOutcome, type RuleOutcome } from './evaluateRule';
 export { findStaleDoors, type StaleDoor } from './findStaleDoors';
 export { getGlassLabel } from './getGlassLabel';
 export {

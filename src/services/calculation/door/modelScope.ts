@@ -30,7 +30,12 @@ export function createModelScope(
     return value === undefined ? { name, expr: defaultExpr } : { name, value };
   });
   return createScope([
-    ...toDefinitions({ W: widthMm, H: heightMm, P: model.panels, opensInward: +opensInward }),
+    ...toDefinitions({
+      W: widthMm,
+      H: heightMm,
+      P: model.panels,
+      opensInward: Number(opensInward),
+    }),
     ...toDefinitions(extraValues),
     ...system.constants,
     ...parameterDefinitions,

@@ -1,6 +1,6 @@
 import { Fraction } from '../../../utils';
 import { MAX_FORMULA_DEPTH, MAX_FORMULA_LENGTH } from '../../limits';
-import { FormulaError } from './FormulaError';
+import { catchFormulaError, FormulaError } from './FormulaError';
 import {
   COMPARISON_OPERATORS,
   FUNCTION_NAMES,
@@ -155,4 +155,10 @@ export function parseFormula(expression: string): Formula {
   if (formulaCache.size >= MAX_CACHED_FORMULAS) formulaCache.clear();
   formulaCache.set(expression, formula);
   return formula;
+}
+
+/** Returns the lower-case names in `expression`, or none when its syntax is invalid. */
+export function listNameKeys(expression: string): string[] {
+  const formula = catchFormulaError(() => parseFormula(expression));
+  return formula instanceof FormulaError ? [] : formula.names.map(({ key }) => key);
 }

@@ -53,7 +53,8 @@ export function assignPieces(
   const stacks = stackByLength(pieces);
   const labelledPatterns: LabelledPattern[] = [];
   for (const { lengthsMm, barCount } of patterns) {
-    for (let unlabelledCount = barCount; unlabelledCount > 0;) {
+    let unlabelledCount = barCount;
+    while (unlabelledCount > 0) {
       const runCount = clamp(countUniformBars(stacks, lengthsMm), 1, unlabelledCount);
       labelledPatterns.push({
         pieces: lengthsMm.map((lengthMm) => takePieces(stacks, lengthMm, runCount)),
