@@ -53,7 +53,6 @@ export type Door = Schemas['Door'];
 
 export type PlannedPiece = Schemas['PlannedPiece'];
 export type BarPattern = Schemas['BarPattern'];
-export type OversizePiece = Schemas['OversizePiece'];
 export type CutPlanInput = Schemas['CutPlanInput'];
 export type CutPlan = Schemas['CutPlan'];
 export type CutMarkInput = Schemas['CutMarkInput'];
@@ -67,11 +66,7 @@ export type QuoteRevision = Schemas['QuoteRevision'];
 export type Account = Schemas['Account'];
 export type AuthSession = Schemas['AuthSession'];
 export type Member = Schemas['Member'];
-export type Team = Schemas['Team'];
-export type DeletionSummary = Schemas['DeletionSummary'];
 export type SyncPage = Schemas['SyncPage'];
-export type Tombstone = Schemas['Tombstone'];
-export type ErrorBody = Schemas['ErrorBody'];
 
 export type SyncFields = Pick<Project, 'workshopId' | 'updatedAt' | 'revision'>;
 export type ProjectSummary = Pick<Project, 'doorCount' | 'subtotal' | 'thumbnails'>;
@@ -85,11 +80,8 @@ export type DoorSpec = Omit<DoorInput, keyof DoorResult | 'computedAt' | 'cost' 
 
 export type Language = QuoteRevision['language'];
 export type CutAngle = CutPart['startAngle'];
-export type SystemMaterial = ProfileSystem['material'];
 export type ProfileMaterial = Profile['material'];
-export type PriceMode = Profile['priceMode'];
 export type ModelType = DoorModel['type'];
 export type OpeningKind = ModelLayout['opening'];
 export type HingeSide = Door['hingeSide'];
 export type ProjectStatus = Project['status'];
-export type MemberRole = Member['role'];

@@ -7,7 +7,7 @@ export interface EndAngles {
   endAngle: CutAngle;
 }
 
-export const ANGLE_ICON_SIZE: Size = { width: 32, height: 12 };
+const ANGLE_ICON_SIZE: Size = { width: 32, height: 12 };
 
 /** A piece with its long points at the bottom. A mitred end leans in by up to `maxSlant`. */
 export function tracePiece(box: Box, angles: EndAngles, maxSlant: number): string {
@@ -20,11 +20,13 @@ export function tracePiece(box: Box, angles: EndAngles, maxSlant: number): strin
   );
 }
 
-export function drawAngleIcon(angles: EndAngles, size: Size = ANGLE_ICON_SIZE): Drawing {
-  const box = { left: 1, top: 1, right: size.width - 1, bottom: size.height - 1 };
+export function drawAngleIcon(angles: EndAngles): Drawing {
+  const { width, height } = ANGLE_ICON_SIZE;
+  const box = { left: 1, top: 1, right: width - 1, bottom: height - 1 };
   const data = tracePiece(box, angles, getHeight(box));
   return {
-    ...size,
+    width,
+    height,
     shapes: [{ kind: 'path', data, fill: 'frame', stroke: 'outline', strokeWidth: 1 }],
   };
 }

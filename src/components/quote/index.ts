@@ -1,1 +1,0 @@
-export { MissingPricesNotice } from './MissingPricesNotice';
