@@ -9,9 +9,10 @@ import { putNamedItem } from '../../services/catalog/namedItems';
 import { createConstantSchema } from '../../services/catalog/schemas';
 import { isConstantNameUsed, listDefinedNames } from '../../services/catalog/usage';
 import { formatFieldNumber } from '../../services/forms';
-import { ASCII_INPUT_PROPS, FormNumberField, FormTextField, useZodForm } from '../ui';
+import { FormNumberField, useZodForm } from '../ui';
 import { DraftFormSheet } from './DraftFormSheet';
 import type { ConstantDraft, DraftSheetProps } from './drafts';
+import { FormulaNameFields } from './FormulaNameFields';
 
 export function ConstantSheet({ draft, onClose }: DraftSheetProps<ConstantDraft>): ReactElement {
   const { t } = useTranslation();
@@ -48,21 +49,11 @@ export function ConstantSheet({ draft, onClose }: DraftSheetProps<ConstantDraft>
       onSave={saveConstant}
       onClose={onClose}
     >
-      <FormTextField
+      <FormulaNameFields
         form={form}
-        name="label"
-        label={t('catalog.constant.label')}
-        autoFocus={isNew}
-        next={isNameLocked ? 'value' : 'name'}
-      />
-      <FormTextField
-        form={form}
-        name="name"
-        {...ASCII_INPUT_PROPS}
-        label={t('catalog.constant.name')}
-        hint={t(isNameLocked ? 'catalog.constant.nameLocked' : 'catalog.constant.nameHint')}
-        editable={!isNameLocked}
         next="value"
+        lockReason={isNameLocked ? t('catalog.constant.nameLocked') : undefined}
+        autoFocus={isNew}
       />
       <FormNumberField
         form={form}

@@ -119,6 +119,27 @@ describe('Model editor', () => {
     expect(await screen.findByText('A model can have at most 200 parts.')).toBeOnTheScreen();
   });
 
+  describe('a parameter', () => {
+    async function openParameter(location) {
+      const parameters = [
+        { name: 'H1', label: 'Split', defaultExpr: 'H-400', minMm: 200, maxMm: 3000 },
+      ];
+      await renderApp({ location, records: { models: [buildModel({ parameters })] } });
+      await pressControl('Variables', 'radio');
+      await pressControl(/H1 = H-400/);
+    }
+
+    it('cannot be renamed in a saved model', async () => {
+      await openParameter('/models/model-1');
+      expect(await screen.findByLabelText('Name in formulas')).toBeDisabled();
+    });
+
+    it('can be renamed in an unsaved copy', async () => {
+      await openParameter('/models/new?copyOf=model-1');
+      expect(await screen.findByLabelText('Name in formulas')).toBeEnabled();
+    });
+  });
+
   it('drops the mullions with the transom', async () => {
     const layout = {
       ...buildModel().layout,

@@ -3,12 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useCatalog } from '../../hooks/useCatalog';
 import type { ModelParameter } from '../../services/api/records';
 import { createModelScope } from '../../services/calculation/door';
 import { createParameterSchema } from '../../services/catalog/modelForm';
 import { removeNamedItem } from '../../services/catalog/namedItems';
 import { listDefinedNames } from '../../services/catalog/usage';
-import { ASCII_INPUT_PROPS, FormNumberField, FormTextField, Row, useZodForm } from '../ui';
+import { FormulaNameFields } from '../catalog/FormulaNameFields';
+import { FormNumberField, Row, useZodForm } from '../ui';
 import type { ModelPreview } from './editorTypes';
 import { FormulaField } from './FormulaField';
 import { FormulaSheet } from './FormulaSheet';
@@ -29,6 +31,9 @@ export function ParameterSheet({
 }: ParameterSheetProps): ReactElement {
   const { t } = useTranslation();
   const keys = useFormulaKeys();
+  // Doors store their values by parameter name, so a rename would reset them to the default.
+  const savedModel = useCatalog().models[preview.model.id];
+  const isSaved = savedModel?.parameters.some(({ name }) => name === parameter.name);
   const model = {
     ...preview.model,
     parameters: removeNamedItem(preview.model.parameters, parameter.name),
@@ -55,14 +60,10 @@ export function ParameterSheet({
       onDone={submitParameter}
       onClose={onClose}
     >
-      <FormTextField form={form} name="label" label={t('catalog.constant.label')} next="name" />
-      <FormTextField
+      <FormulaNameFields
         form={form}
-        name="name"
-        {...ASCII_INPUT_PROPS}
-        label={t('catalog.constant.name')}
-        hint={t('catalog.constant.nameHint')}
         next="defaultExpr"
+        lockReason={isSaved ? t('models.values.nameLocked') : undefined}
       />
       <FormulaField
         form={form}

@@ -7,7 +7,8 @@ import { createModelScope } from '../../services/calculation/door';
 import { createVariableSchema } from '../../services/catalog/modelForm';
 import { removeNamedItem } from '../../services/catalog/namedItems';
 import { listDefinedNames } from '../../services/catalog/usage';
-import { ASCII_INPUT_PROPS, FormTextField, useZodForm } from '../ui';
+import { FormulaNameFields } from '../catalog/FormulaNameFields';
+import { useZodForm } from '../ui';
 import type { ModelPreview } from './editorTypes';
 import { FormulaField } from './FormulaField';
 import { FormulaSheet } from './FormulaSheet';
@@ -53,15 +54,7 @@ export function VariableSheet({
       onDone={submitVariable}
       onClose={onClose}
     >
-      <FormTextField form={form} name="label" label={t('catalog.constant.label')} next="name" />
-      <FormTextField
-        form={form}
-        name="name"
-        {...ASCII_INPUT_PROPS}
-        label={t('catalog.constant.name')}
-        hint={t('catalog.constant.nameHint')}
-        next="expr"
-      />
+      <FormulaNameFields form={form} next="expr" />
       <FormulaField
         form={form}
         name="expr"

@@ -100,6 +100,7 @@ export const models: typeof vietnamese = {
     parametersEmpty: 'Extra measurements for each door, such as H1, the height under a transom.',
     parameter: 'Size entered per door',
     addParameter: 'Add size',
+    nameLocked: 'Doors store their measurement under this name, so it cannot change.',
     variables: 'Variables',
     variablesEmpty: 'Name a length that several formulas use, such as the sash width.',
     variable: 'Variable',

@@ -98,6 +98,7 @@ export const models = {
     parametersEmpty: 'Số đo hỏi thêm ở mỗi cửa, ví dụ H1 là chiều cao phần cửa dưới ô fix.',
     parameter: 'Kích thước nhập theo cửa',
     addParameter: 'Thêm kích thước',
+    nameLocked: 'Các cửa lưu số đo theo tên này nên không đổi được.',
     variables: 'Biến trung gian',
     variablesEmpty: 'Đặt tên cho một chiều dài dùng nhiều lần, ví dụ chiều rộng cánh.',
     variable: 'Biến trung gian',
