@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import type { RecordByKind } from '../../services/api/kinds';
 import type { Profile } from '../../services/api/records';
 import { listSystemRecords, sortByName } from '../../services/catalog/listing';
-import { calculateSetPrice, isWeightMissing } from '../../services/catalog/summaries';
+import { calculateAccessorySetPrice, isWeightMissing } from '../../services/catalog/summaries';
 import { formatMoney, formatPlainDecimal, joinDetails } from '../../utils';
 import type { CatalogRowData } from './CatalogRow';
 import type { SupplySection } from './catalogSections';
@@ -93,7 +93,7 @@ export function useRecordRows(openDraft: (draft: Draft) => void): RecordRows {
         return createRows(section, Object.values(catalog.accessorySets), ({ items }) => ({
           subtitle: t('catalog.accessorySet.itemCount', { count: items.length }),
           ...describePrice(
-            calculateSetPrice(items, catalog.accessories),
+            calculateAccessorySetPrice(items, catalog.accessories),
             t('catalog.per', { unit: t('catalog.accessorySet.unit') }),
           ),
         }));

@@ -1,4 +1,4 @@
-import type { ProfileMaterial as MaterialKind } from '../../services/api/records';
+import type { MaterialKind } from '../../services/api/records';
 import type {
   AccessoryMaterial,
   GlassMaterial,

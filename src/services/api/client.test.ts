@@ -6,7 +6,7 @@ const respond = (status, body) => new Response(JSON.stringify(body), { status })
 const refuse = (status, code) => respond(status, { code, message: code, fields: {} });
 
 /** The stored token has expired, and `onRefresh` answers the refresh. */
-function setUp(onRefresh = async () => respond(200, { token: 'new' })) {
+function setUpClient(onRefresh = async () => respond(200, { token: 'new' })) {
   const session = { tokens: { accountId: 'user-1', token: 'old', refreshToken: 'refresh' } };
   const refresh = jest.fn(onRefresh);
   const fetch = jest.fn(async (request) => {
@@ -28,7 +28,7 @@ function setUp(onRefresh = async () => respond(200, { token: 'new' })) {
 afterEach(() => jest.useRealTimers());
 
 it('shares one token refresh among concurrent requests', async () => {
-  const { api, refresh } = setUp();
+  const { api, refresh } = setUpClient();
   const results = await Promise.all([
     api.GET('/account'),
     api.GET('/account'),
@@ -39,13 +39,13 @@ it('shares one token refresh among concurrent requests', async () => {
 });
 
 it('sends the body again after a refresh', async () => {
-  const { api, fetch } = setUp();
+  const { api, fetch } = setUpClient();
   await api.POST('/workshops/join', { body: { inviteCode: 'ABC' } });
   expect(await fetch.mock.lastCall[0].json()).toEqual({ inviteCode: 'ABC' });
 });
 
 it('discards the tokens when the refresh is refused', async () => {
-  const { api, session } = setUp(async () => refuse(401, 'invalid_token'));
+  const { api, session } = setUpClient(async () => refuse(401, 'invalid_token'));
   await expect(api.GET('/account')).rejects.toMatchObject({ status: 401 });
   expect(session.tokens).toBeNull();
 });
@@ -55,13 +55,13 @@ it.each([
   ['a 503', async () => refuse(503, 'unavailable'), 'unavailable'],
   ['a 401 from a captive portal', async () => new Response('<html>', { status: 401 }), 'unknown'],
 ])('keeps the tokens after %s during the refresh', async (_name, onRefresh, code) => {
-  const { api, session } = setUp(onRefresh);
+  const { api, session } = setUpClient(onRefresh);
   await expect(api.GET('/account')).rejects.toMatchObject({ code });
   expect(session.tokens.refreshToken).toBe('refresh');
 });
 
 it('does not repeat a request in the name of a user who signed in meanwhile', async () => {
-  const { api, session } = setUp(async () => {
+  const { api, session } = setUpClient(async () => {
     session.tokens = { accountId: 'user-2', token: 'new', refreshToken: 'other' };
     return refuse(401, 'invalid_token');
   });
@@ -70,14 +70,14 @@ it('does not repeat a request in the name of a user who signed in meanwhile', as
 });
 
 it('does not refresh after a refused sign-in', async () => {
-  const { api, refresh } = setUp();
+  const { api, refresh } = setUpClient();
   const body = { email: 'an@example.com', password: 'wrong' };
   await expect(api.POST('/auth/login', { body })).rejects.toMatchObject({ status: 401 });
   expect(refresh).not.toHaveBeenCalled();
 });
 
 it('throws the code and fields of an error body', async () => {
-  const { api, fetch } = setUp();
+  const { api, fetch } = setUpClient();
   const fields = { 'records.0.widthMm': ['min_value'] };
   fetch.mockResolvedValue(respond(422, { code: 'validation_error', message: '', fields }));
   await expect(api.GET('/account')).rejects.toMatchObject({
@@ -89,7 +89,7 @@ it('throws the code and fields of an error body', async () => {
 
 it('times out after 15 s', async () => {
   jest.useFakeTimers();
-  const { api, fetch } = setUp();
+  const { api, fetch } = setUpClient();
   fetch.mockImplementation(
     ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
   );

@@ -80,7 +80,7 @@ export type DoorSpec = Omit<DoorInput, keyof DoorResult | 'computedAt' | 'cost' 
 
 export type Language = QuoteRevision['language'];
 export type CutAngle = CutPart['startAngle'];
-export type ProfileMaterial = Profile['material'];
+export type MaterialKind = Profile['material'];
 export type ModelType = DoorModel['type'];
 export type OpeningKind = ModelLayout['opening'];
 export type HingeSide = Door['hingeSide'];

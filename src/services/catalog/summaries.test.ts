@@ -4,7 +4,7 @@ import {
   buildProfile,
   buildSystem,
 } from '../../../dev/testing/factories';
-import { calculateSetPrice, summarizeSystem } from './summaries';
+import { calculateAccessorySetPrice, summarizeSystem } from './summaries';
 
 const { accessories } = buildCatalog({
   accessories: [
@@ -19,7 +19,7 @@ it('prices a set exactly, with fractional quantities', () => {
     { accessoryId: 'hinge', quantity: 3 },
     { accessoryId: 'gasket', quantity: 0.35 },
   ];
-  expect(calculateSetPrice(items, accessories)).toBe(240_116);
+  expect(calculateAccessorySetPrice(items, accessories)).toBe(240_116);
 });
 
 it('gives a set no price while one accessory has none', () => {
@@ -27,7 +27,7 @@ it('gives a set no price while one accessory has none', () => {
     { accessoryId: 'hinge', quantity: 3 },
     { accessoryId: 'lock', quantity: 1 },
   ];
-  expect(calculateSetPrice(items, accessories)).toBeNull();
+  expect(calculateAccessorySetPrice(items, accessories)).toBeNull();
 });
 
 it('counts a missing weight only for a profile priced per kg', () => {

@@ -42,7 +42,7 @@ export function summarizeSystem(system: ProfileSystemInput, catalog: Catalog): S
 }
 
 /** Returns null while an accessory of the set has no price. */
-export function calculateSetPrice(
+export function calculateAccessorySetPrice(
   items: readonly AccessorySetItem[],
   accessories: Catalog['accessories'],
 ): number | null {

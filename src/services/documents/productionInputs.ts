@@ -1,6 +1,11 @@
-import type { DoorInput, ProfileMaterial, ProjectInput, WorkshopInput } from '../api/records';
+import type { DoorInput, MaterialKind, ProjectInput, WorkshopInput } from '../api/records';
 import { getGlassLabel, getProfileLabel } from '../calculation/door';
-import { calculateWeightKg, type Materials, summarizeMaterials } from '../calculation/materials';
+import {
+  calculateWeightKg,
+  type Materials,
+  type ProfileMaterial,
+  summarizeMaterials,
+} from '../calculation/materials';
 import {
   type BarGroup,
   formatBarNumbers,
@@ -115,7 +120,7 @@ export function buildProductionInput(source: ProductionSource): ProductionInput 
 
 /** One order for each stock length, of which there are several only after that length changed. */
 function buildBarOrders(
-  { profile, color, barCountsByLengthMm, oversizePieces }: Materials['profiles'][number],
+  { profile, color, barCountsByLengthMm, oversizePieces }: ProfileMaterial,
   systemName: string,
 ): BarOrder[] {
   const oversizeLengths = oversizePieces.map(({ lengthMm, pieceCount }) => ({
@@ -143,7 +148,7 @@ export function buildOrderItems(
       snapshot.profiles.map(({ id }) => [id, snapshot.systemName] as const),
     ),
   );
-  const listBars = (material: ProfileMaterial): BarOrder[] =>
+  const listBars = (material: MaterialKind): BarOrder[] =>
     profiles
       .filter(({ profile }) => profile.material === material)
       .flatMap((item) => buildBarOrders(item, systemNamesByProfileId.get(item.profile.id) ?? ''));

@@ -2,7 +2,7 @@
  * The inputs of the documents. Each type leaves out what its reader must not see, so a template
  * cannot print it. None holds a cost or a margin, and only `QuoteInput` holds money.
  */
-import type { Elevation, ProfileMaterial, QuoteRevisionInput } from '../api/records';
+import type { Elevation, MaterialKind, QuoteRevisionInput } from '../api/records';
 import type { AccessoryMaterial, GlassMaterial } from '../calculation/materials';
 import type { CountedPiece, ReassignedPiece, StockSettings } from '../calculation/planning';
 import type { BarPiece, EndAngles } from '../drawing';
@@ -95,7 +95,7 @@ export interface BarOrder {
 
 export interface OrderItems {
   /** Aluminum, uPVC and steel come from different suppliers. */
-  bars: Record<ProfileMaterial, BarOrder[]>;
+  bars: Record<MaterialKind, BarOrder[]>;
   glass: GlassMaterial[];
   accessories: AccessoryMaterial[];
 }

@@ -1,6 +1,6 @@
 import { traceBox, traceLine } from './geometry';
 import type { Paint, Shape } from './shapes';
-import { estimateTextWidth, truncateText } from './textMetrics';
+import { estimateTextWidth, ellipsizeText } from './textMetrics';
 
 /** The label of adjacent equal pieces that are too short to hold it. */
 export interface Callout {
@@ -34,7 +34,7 @@ function createTag(callout: Callout, { width, fontSize }: CalloutArea): Tag {
   const { lengthMm, pieceCount, doorLabel } = callout;
   const prefix = `${lengthMm}${pieceCount > 1 ? ` ×${pieceCount}` : ''} · `;
   const labelWidth = width - 2 * TAG_PADDING - estimateTextWidth(prefix, fontSize);
-  const text = prefix + truncateText(doorLabel, fontSize, labelWidth);
+  const text = prefix + ellipsizeText(doorLabel, fontSize, labelWidth);
   return { callout, text, left: 0, width: estimateTextWidth(text, fontSize) + 2 * TAG_PADDING };
 }
 

@@ -18,7 +18,7 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 }
 
 /** Shortens `text` in the middle, because similar door labels tend to differ at their end. */
-export function truncateText(text: string, fontSize: number, maxWidth: number): string {
+export function ellipsizeText(text: string, fontSize: number, maxWidth: number): string {
   const characters = [...text];
   let result = text;
   for (

@@ -5,7 +5,7 @@ import { getStoredLength } from '../../../dev/testing/memoryStorage';
 let device, services, workshop;
 
 /** Each project has one door. A higher number has changed more recently. */
-async function start(projectCount) {
+async function startDeviceWithProjects(projectCount) {
   ({ device, services, workshop } = await startFakeDevice({ records: { doors: [buildDoor()] } }));
   for (let number = 2; number <= projectCount; number += 1) {
     workshop.save('projects', [buildProject({ id: `project-${number}` })]);
@@ -36,13 +36,13 @@ function corruptValues(text) {
 const getCachedIds = () => device.state.cache.cachedProjectIds;
 
 it('prefetches the ten projects that changed last', async () => {
-  await start(15);
+  await startDeviceWithProjects(15);
   expect(getCachedIds()).toEqual(expect.arrayContaining(['project-15', 'project-6']));
   expect(getCachedIds()).not.toContain('project-5');
 });
 
 it('reads no project contents at start, and reads them offline when opened', async () => {
-  await start(3);
+  await startDeviceWithProjects(3);
   await restartOffline();
   expect(device.state.cache.contents).toEqual({});
   await device.openProject('project-2');
@@ -50,7 +50,7 @@ it('reads no project contents at start, and reads them offline when opened', asy
 });
 
 it('applies a pull to a cached project that was not opened since the start', async () => {
-  await start(3);
+  await startDeviceWithProjects(3);
   await restartOffline();
   workshop.save('doors', [buildDoor({ id: 'door-2', projectId: 'project-2', qty: 7 })]);
   await device.reconnect();
@@ -61,7 +61,7 @@ it('applies a pull to a cached project that was not opened since the start', asy
 });
 
 it('shows no doors of an uncached project when a pull brings one of them', async () => {
-  await start(15);
+  await startDeviceWithProjects(15);
   workshop.save('doors', [buildDoor({ id: 'new-door', projectId: 'project-2', qty: 2 })]);
   device.interceptRequest = (request, send) =>
     request.url.includes('projectId') ? Promise.reject(new TypeError('failed')) : send(request);
@@ -71,7 +71,7 @@ it('shows no doors of an uncached project when a pull brings one of them', async
 });
 
 it('evicts the least recently opened project', async () => {
-  await start(31);
+  await startDeviceWithProjects(31);
   await visitProjects(1, 30);
   await visitProjects(1, 1);
   await visitProjects(31, 31);
@@ -80,7 +80,7 @@ it('evicts the least recently opened project', async () => {
 });
 
 it("keeps a colleague's new project although the cache is full", async () => {
-  await start(30);
+  await startDeviceWithProjects(30);
   await visitProjects(1, 30);
   workshop.save('projects', [buildProject({ id: 'new-project' })]);
   await device.sync();
@@ -89,7 +89,7 @@ it("keeps a colleague's new project although the cache is full", async () => {
 });
 
 it('sends the queue although the server refuses the open project', async () => {
-  await start(15);
+  await startDeviceWithProjects(15);
   device.interceptRequest = async (request, send) =>
     request.url.includes('projectId') ? new Response(null, { status: 500 }) : send(request);
   await device.openProject('project-2');
@@ -99,7 +99,7 @@ it('sends the queue although the server refuses the open project', async () => {
 });
 
 it('never evicts a project with pending work', async () => {
-  await start(35);
+  await startDeviceWithProjects(35);
   device.interceptRequest = async (request, send) =>
     request.method === 'PUT' ? new Response(null, { status: 503 }) : send(request);
   await device.editDoor('project-1', 'door-1', { qty: 2 });
@@ -108,7 +108,7 @@ it('never evicts a project with pending work', async () => {
 });
 
 it('rewrites a small part of a large project after an edit', async () => {
-  await start(1);
+  await startDeviceWithProjects(1);
   workshop.save(
     'doors',
     Array.from({ length: 1000 }, (_, index) => buildDoor({ id: `new-${index}` })),
@@ -126,7 +126,7 @@ it('rewrites a small part of a large project after an edit', async () => {
 });
 
 it('does not accumulate keys over many edits', async () => {
-  await start(1);
+  await startDeviceWithProjects(1);
   const keyCount = services.storage.values.size;
   for (let number = 2; number < 20; number += 1) {
     await device.save('doors', buildDoor({ id: `door-${number}` }), null);
@@ -138,7 +138,7 @@ it('does not accumulate keys over many edits', async () => {
 
 describe('an unreadable cache value', () => {
   beforeEach(async () => {
-    await start(1);
+    await startDeviceWithProjects(1);
     device.isOffline = true;
     await device.save('doors', buildDoor({ id: 'door-2' }), null);
   });
@@ -158,7 +158,7 @@ describe('an unreadable cache value', () => {
 });
 
 it('reports an unreadable mutation and leaves it in storage', async () => {
-  await start(1);
+  await startDeviceWithProjects(1);
   device.isOffline = true;
   await device.editDoor('project-1', 'door-1', { qty: 2 });
   const key = [...services.storage.values.keys()].find((key) => key.includes('/mutation/'));
@@ -171,7 +171,7 @@ it('reports an unreadable mutation and leaves it in storage', async () => {
 
 describe('a full storage', () => {
   it('evicts other projects to store an edit', async () => {
-    await start(5);
+    await startDeviceWithProjects(5);
     await device.openProject('project-1');
     device.isOffline = true;
     services.storage.capacity = getStoredLength(services.storage);
@@ -180,7 +180,7 @@ describe('a full storage', () => {
   });
 
   it('fails the save, and keeps the edits queued before it', async () => {
-    await start(1);
+    await startDeviceWithProjects(1);
     device.isOffline = true;
     await device.editDoor('project-1', 'door-1', { qty: 2 });
     services.storage.capacity = 0;
@@ -192,7 +192,7 @@ describe('a full storage', () => {
   });
 
   it('keeps an acknowledged edit that the cache has no room for', async () => {
-    await start(1);
+    await startDeviceWithProjects(1);
     await device.openProject('project-1');
     device.isOffline = true;
     await device.editDoor('project-1', 'door-1', { qty: 2 });

@@ -4,7 +4,7 @@ import { startFakeDevice } from '../../../dev/testing/fakeDevice';
 const DOOR = { kind: 'doors', id: 'door-1', projectId: 'project-1' };
 let device, workshop;
 
-async function start(records) {
+async function startDevice(records) {
   ({ device, workshop } = await startFakeDevice({ records }));
   return device.workspace.edits;
 }
@@ -13,7 +13,7 @@ afterEach(() => device.kill());
 const getCatalog = () => device.runtime.selectors.selectCatalog(device.state);
 
 it('undoes a delete offline after the server has applied it', async () => {
-  const edits = await start({ doors: [buildDoor({ qty: 3 })] });
+  const edits = await startDevice({ doors: [buildDoor({ qty: 3 })] });
   await edits.deleteRecord(DOOR);
   await device.sync();
   device.isOffline = true;
@@ -24,7 +24,7 @@ it('undoes a delete offline after the server has applied it', async () => {
 });
 
 it('restores a project with its doors', async () => {
-  const edits = await start({ doors: [buildDoor()] });
+  const edits = await startDevice({ doors: [buildDoor()] });
   await edits.deleteRecord({ kind: 'projects', id: 'project-1' });
   await device.sync();
   await edits.restoreRecord({ kind: 'projects', id: 'project-1' });
@@ -34,7 +34,7 @@ it('restores a project with its doors', async () => {
 });
 
 it('hides the profiles and models of a system that is deleted offline', async () => {
-  const edits = await start();
+  const edits = await startDevice();
   device.isOffline = true;
   await edits.deleteRecord({ kind: 'systems', id: 'system-1' });
   const { systems, profiles, models } = getCatalog();
@@ -47,7 +47,7 @@ it.each([
   ['systems', 'system-1'],
   ['accessories', 'accessory-1'],
 ])('refuses offline to delete a record of %s that is in use', async (kind, id) => {
-  await start({ doors: [buildDoor()] });
+  await startDevice({ doors: [buildDoor()] });
   device.isOffline = true;
   await device.restart();
   await expect(device.workspace.edits.deleteRecord({ kind, id })).rejects.toMatchObject({
@@ -60,7 +60,7 @@ describe('a glass type that only the server knows to be in use', () => {
   const GLASS = { kind: 'glassTypes', id: 'glass-1' };
 
   beforeEach(async () => {
-    await start({ glassTypes: [buildGlassType()] });
+    await startDevice({ glassTypes: [buildGlassType()] });
     workshop.save('projects', [buildProject({ id: 'project-2' })]);
     workshop.save('doors', [buildDoor({ projectId: 'project-2', glassTypeId: 'glass-1' })]);
   });
