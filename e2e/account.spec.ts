@@ -13,7 +13,7 @@ async function signUp(page, { email, password }) {
   await clickButton(page, 'Create account');
 }
 
-test('check 1: a new workshop shows "No projects yet" and a Create button', async ({ page }) => {
+test('a new workshop shows "No projects yet" and a Create button', async ({ page }) => {
   await signUp(page, createLogin());
   await fillField(page, 'Workshop name', 'Xưởng Mẫu');
   await clickButton(page, 'Create workshop');

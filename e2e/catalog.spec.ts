@@ -2,28 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { seedFixedFrame } from './support/fixedFrame';
 import { createLogin, expect, test } from './support/fixtures';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function chooseOption(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
+import { clickButton, clickRadio, fillField } from './support/steps';
 
 async function addCutPiece(page: Page, name: string, lengthKey: string) {
-  await pressButton(page, 'Add cut piece');
+  await clickButton(page, 'Add cut piece');
   await fillField(page, 'Part name', name);
-  await pressButton(page, lengthKey);
+  await clickButton(page, lengthKey);
   await fillField(page, 'Count', '2');
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Done');
 }
 
-async function expectCheck2Parts(page: Page) {
+async function expectFixedFrameParts(page: Page) {
   await page.getByRole('button', { name: /V1 · Fixed frame/ }).click();
   await expect(page.getByRole('list', { name: 'Cut lengths' }).getByRole('listitem')).toHaveText([
     'RailC3209 · 45°–45°1200×2',
@@ -31,56 +20,56 @@ async function expectCheck2Parts(page: Page) {
   ]);
 }
 
-test('a new user’s own catalog gives check 2’s door, also on a cleared device', async ({
+test('a new user’s own catalog gives a fixed frame’s cut lengths, also on a cleared device', async ({
   page,
   signIn,
   openDevice,
 }) => {
   const login = createLogin();
   await page.goto('/');
-  await chooseOption(page, 'Create account');
+  await clickRadio(page, 'Create account');
   await fillField(page, 'Email', login.email);
   await page.getByLabel('Password', { exact: true }).fill(login.password);
-  await pressButton(page, 'Create account');
+  await clickButton(page, 'Create account');
   await fillField(page, 'Workshop name', 'Test workshop');
-  await pressButton(page, 'Create workshop');
+  await clickButton(page, 'Create workshop');
 
   await page.getByRole('tab', { name: 'Catalog' }).click();
-  await pressButton(page, 'Create your own system');
+  await clickButton(page, 'Create your own system');
   await fillField(page, 'System name', 'Own 55');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Add profile');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Add profile');
   await fillField(page, 'Code', 'C3209');
   await fillField(page, 'Profile name', 'Fixed frame profile');
   await fillField(page, 'Weight', '0,802');
   await fillField(page, 'Price per kg', '128.000');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
-  await pressButton(page, 'Models');
+  await clickButton(page, 'Models');
   await fillField(page, 'Model name', 'Fixed frame');
-  await chooseOption(page, 'Fixed');
-  await chooseOption(page, 'Parts');
+  await clickRadio(page, 'Fixed');
+  await clickRadio(page, 'Parts');
   await addCutPiece(page, 'Rail', 'W');
   await addCutPiece(page, 'Jamb', 'H');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByText('1 profile · 1 model').last()).toBeVisible();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
 
   await page.getByRole('tab', { name: 'Projects' }).click();
-  await pressButton(page, 'Create');
+  await clickButton(page, 'Create');
   await fillField(page, 'Project name', 'House');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Add door');
-  await pressButton(page, 'Fixed frame');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Add door');
+  await clickButton(page, 'Fixed frame');
   await fillField(page, 'Width (mm)', '1200');
   await fillField(page, 'Height (mm)', '2000');
-  await pressButton(page, 'Save');
-  await expectCheck2Parts(page);
+  await clickButton(page, 'Save');
+  await expectFixedFrameParts(page);
 
   const clearedDevice = await openDevice();
   await signIn(login, { page: clearedDevice });
   await clearedDevice.getByRole('button', { name: /House/ }).click();
-  await expectCheck2Parts(clearedDevice);
+  await expectFixedFrameParts(clearedDevice);
   await clearedDevice.goto('/catalog');
   await clearedDevice.getByRole('button', { name: /Own 55/ }).click();
   await expect(
@@ -88,7 +77,7 @@ test('a new user’s own catalog gives check 2’s door, also on a cleared devic
   ).toContainText('128,000');
 });
 
-test('check 11: a model that a door uses is not deleted, and can be made inactive', async ({
+test('a model that a door uses is not deleted, and can be made inactive', async ({
   page,
   seeder,
   signIn,
@@ -99,12 +88,12 @@ test('check 11: a model that a door uses is not deleted, and can be made inactiv
     doors: [{ modelKey: 'Fixed frame', widthMm: 1200, heightMm: 2000 }],
   });
   await signIn(seeder.login, { route: `/models/${model.id}` });
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Delete');
-  await pressButton(page, 'Delete');
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Delete');
+  await clickButton(page, 'Delete');
 
   await expect(page.getByRole('dialog', { name: '“Fixed frame” cannot be deleted' })).toBeVisible();
-  await pressButton(page, 'Make inactive');
+  await clickButton(page, 'Make inactive');
   await expect
     .poll(async () => (await seeder.fetchData()).catalog.models[model.id]?.active)
     .toBe(false);
@@ -117,8 +106,8 @@ test('a duplicated system’s model uses the copy’s own profile', async ({
 }) => {
   const { system } = await seedFixedFrame(seeder);
   await signIn(seeder.login, { route: `/systems/${system.id}` });
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Duplicate');
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Duplicate');
   await expect(page.getByRole('heading', { name: 'Test system (copy)' })).toBeVisible();
 
   await expect(async () => {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { seedFixedFrame } from './support/fixedFrame';
 import { expect, test as baseTest } from './support/fixtures';
+import { clickButton } from './support/steps';
 
 const test = baseTest.extend<{ openForm: (options?: { railExpr: string }) => Promise<string> }>({
   /** Opens the Door form of "Fixed frame" in an empty project, and gives the project's route. */
@@ -22,21 +23,14 @@ async function fillSize(page: Page, width: string, height: string) {
   await page.getByRole('textbox', { name: 'Height (mm)' }).fill(height);
 }
 
-function clickSave(page: Page) {
-  return page.getByRole('button', { name: 'Save', exact: true }).click();
-}
-
 function getRows(page: Page, listName: string) {
   return page.getByRole('list', { name: listName }).getByRole('listitem');
 }
 
-test('check 2: a 1200 × 2000 fixed frame lists 2 × 1200 and 2 × 2000', async ({
-  page,
-  openForm,
-}) => {
+test('a 1200 × 2000 fixed frame lists 2 × 1200 and 2 × 2000', async ({ page, openForm }) => {
   await openForm();
   await fillSize(page, '1200', '2000');
-  await clickSave(page);
+  await clickButton(page, 'Save');
   await page.getByRole('button', { name: /V1 · Fixed frame/ }).click();
   await expect(getRows(page, 'Cut lengths')).toHaveText([
     'RailF100 · 45°–45°1200×2',
@@ -44,21 +38,18 @@ test('check 2: a 1200 × 2000 fixed frame lists 2 × 1200 and 2 × 2000', async 
   ]);
 });
 
-test('check 4: a height of 6500 is blocked at the range limit', async ({ page, openForm }) => {
+test('a height of 6500 is blocked at the range limit', async ({ page, openForm }) => {
   await openForm();
   await fillSize(page, '1200', '6500');
-  await clickSave(page);
+  await clickButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText('Height: Enter 200 to 6000 mm');
   await expect(page).toHaveURL(/doors\/new/);
 });
 
-test('check 5: a width of 60 shows the range error and the part error', async ({
-  page,
-  openForm,
-}) => {
+test('a width of 60 shows the range error and the part error', async ({ page, openForm }) => {
   await openForm({ railExpr: '(W-60)/2' });
   await fillSize(page, '60', '2000');
-  await clickSave(page);
+  await clickButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText([
     'Width: Enter 200 to 6000 mm',
     'Part Rail is invalid at this size',
@@ -66,15 +57,15 @@ test('check 5: a width of 60 shows the range error and the part error', async ({
   await expect(page).toHaveURL(/doors\/new/);
 });
 
-test('check 5: a negative part blocks a width inside the range', async ({ page, openForm }) => {
+test('a negative part blocks a width inside the range', async ({ page, openForm }) => {
   await openForm({ railExpr: '(W-300)/2' });
   await fillSize(page, '250', '2000');
-  await clickSave(page);
+  await clickButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText('Part Rail is invalid at this size');
   await expect(page).toHaveURL(/doors\/new/);
 });
 
-test('check 8: a new profile price changes the total only on Recalculate', async ({
+test('a new profile price changes the total only on Recalculate', async ({
   page,
   seeder,
   signIn,
@@ -88,7 +79,7 @@ test('check 8: a new profile price changes the total only on Recalculate', async
   await signIn(seeder.login, { route: `/systems/${system.id}` });
   await page.getByRole('button', { name: /F100/ }).first().click();
   await page.getByRole('textbox', { name: 'Price per kg' }).fill('150.000');
-  await clickSave(page);
+  await clickButton(page, 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.goto(`/projects/${project.id}`);
@@ -137,7 +128,7 @@ test("a Xingfa 55 double door with a transom matches a real workshop's sheet", a
   await page.getByText('Cửa đi 2 cánh, ô fix', { exact: true }).click();
   await fillSize(page, '1400', '2820');
   await page.getByRole('textbox', { name: 'Cao cửa (mm)' }).fill('2470');
-  await clickSave(page);
+  await clickButton(page, 'Save');
   await page.getByRole('button', { name: /^D3 · / }).click();
 
   await expect(getRows(page, 'Cut lengths')).toHaveCount(13);

@@ -5,7 +5,7 @@ import { test } from './support/twoPhones';
 
 const OFFLINE_BANNER = 'Offline – changes will sync';
 
-test('check 10: an offline edit appears on a second member’s device after reconnecting', async ({
+test('an offline edit appears on a second member’s device after reconnecting', async ({
   context,
   phones,
 }) => {

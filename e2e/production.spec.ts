@@ -13,7 +13,7 @@ function getBarLabels(page: Page) {
   return getBars(page).evaluateAll((bars) => bars.map((bar) => bar.getAttribute('aria-label')));
 }
 
-test('check 3: a 1200 × 2000 frame takes two bars, the first with a 785 mm offcut', async ({
+test('a 1200 × 2000 frame takes two bars, the first with a 785 mm offcut', async ({
   page,
   seeder,
   signIn,
@@ -32,7 +32,7 @@ test('check 3: a 1200 × 2000 frame takes two bars, the first with a 785 mm offc
     ]);
 });
 
-test('check 4: a 5900 mm piece on 5800 mm stock is flagged in red and left out', async ({
+test('a 5900 mm piece on 5800 mm stock is flagged in red and left out', async ({
   page,
   seeder,
   signIn,
@@ -53,11 +53,7 @@ test('check 4: a 5900 mm piece on 5800 mm stock is flagged in red and left out',
     .toEqual(['Bar 1: 1200 + 1200. Offcut 3390 mm · 41.4%']);
 });
 
-test('check 6: metres and glass area are the sums of the two doors', async ({
-  page,
-  seeder,
-  signIn,
-}) => {
+test('metres and glass area are the sums of the two doors', async ({ page, seeder, signIn }) => {
   await seeder.importSystem('xingfa-55');
   const doors = [
     { modelKey: 'fixed-1', widthMm: 1068, heightMm: 2068 },

@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { seedFixedFrame } from './support/fixedFrame';
 import { expect, test as baseTest } from './support/fixtures';
 import { readPdfPages } from './support/pdf';
+import { clickButton } from './support/steps';
 
 const test = baseTest.extend<{ openProject: () => Promise<void> }>({
   /** Opens a project with a 20% margin and one door that costs 10,000,000. VAT is 8%, and off. */
@@ -21,10 +22,6 @@ const test = baseTest.extend<{ openProject: () => Promise<void> }>({
   },
 });
 
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function expectRow(page: Page, label: string, value: string) {
   const row = page.getByText(label, { exact: true }).filter({ visible: true }).last().locator('..');
   return expect(row).toContainText(value);
@@ -39,7 +36,7 @@ async function shareDocument(page: Page) {
   return html;
 }
 
-test('check 7: cost 10,000,000 at 20% with 8% VAT gives 12,000,000 and 12,960,000', async ({
+test('cost 10,000,000 at 20% with 8% VAT gives 12,000,000 and 12,960,000', async ({
   page,
   openProject,
 }) => {
@@ -57,7 +54,7 @@ test('check 7: cost 10,000,000 at 20% with 8% VAT gives 12,000,000 and 12,960,00
   await expectRow(page, 'Total', '12,960,000 ₫');
 });
 
-test('check 9: the export holds sheets, cutting table and quote, and makes the project quoted', async ({
+test('the export holds sheets, cutting table and quote, and makes the project quoted', async ({
   page,
   context,
   openProject,

@@ -4,7 +4,14 @@ import type { Page } from '@playwright/test';
 
 import { createLogin, expect, test } from './support/fixtures';
 import { readPdfPages } from './support/pdf';
-import { clickButton, clickDialogButton, clickRadio, fillField, fillFields } from './support/steps';
+import {
+  clickButton,
+  clickDialogButton,
+  clickRadio,
+  fillField,
+  fillFields,
+  getButton,
+} from './support/steps';
 import {
   GROUND_FLOOR,
   type Opening,
@@ -19,10 +26,6 @@ import {
 // with an exhaustive search for the bar counts.
 
 test.use({ locale: 'vi-VN' });
-
-function getButton(page: Page, name: RegExp) {
-  return page.getByRole('button', { name });
-}
 
 /** Screens below the top one stay mounted, and may hold the same text. */
 function expectText(page: Page, text: string) {

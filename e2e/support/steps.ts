@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
 export function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 export function clickDialogButton(page: Page, name: string | RegExp) {
@@ -9,7 +17,7 @@ export function clickDialogButton(page: Page, name: string | RegExp) {
 }
 
 export function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
+  return getField(page, name).fill(text);
 }
 
 export function clickRadio(page: Page, name: string | RegExp) {
