@@ -1,7 +1,7 @@
 import { test } from '../support/fixtures';
+import { clickButton, clickRadio } from '../support/steps';
 
 test('an empty catalog', async ({ page, context, t, seeder, signIn, capture }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await signIn(seeder.login, { route: '/catalog' });
   await page.getByText(t('catalog.emptyTitle.systems')).waitFor();
   await capture('catalog-empty');
@@ -10,17 +10,17 @@ test('an empty catalog', async ({ page, context, t, seeder, signIn, capture }) =
   await capture('catalog-glass-empty');
 
   await page.getByRole('radio', { name: t('catalog.tabs.systems') }).click();
-  await pressButton(t('catalog.createSystem'));
+  await clickButton(page, t('catalog.createSystem'));
   await page.getByLabel(t('catalog.system.name')).fill('Hệ 55 của xưởng');
   await capture('system-form');
 
-  await pressButton(t('common.save'));
+  await clickButton(page, t('common.save'));
   await page.getByText(t('catalog.emptyTitle.profiles')).waitFor();
   await capture('system-empty');
 
-  await pressButton(t('catalog.add.profiles'));
+  await clickButton(page, t('catalog.add.profiles'));
   await page.getByLabel(t('catalog.profile.stockLength')).fill('5,8');
-  await pressButton(t('common.save'));
+  await clickButton(page, t('common.save'));
   await capture('profile-form-error');
 
   await context.setOffline(true);
@@ -28,7 +28,7 @@ test('an empty catalog', async ({ page, context, t, seeder, signIn, capture }) =
     .getByLabel(t('catalog.profile.name'))
     .fill('Khung bao cửa đi mở quay có gân tăng cứng');
   await page.getByLabel(t('catalog.profile.stockLength')).fill('5800');
-  await pressButton(t('common.save'));
+  await clickButton(page, t('common.save'));
   await capture('system-offline');
 
   await context.setOffline(false);
@@ -38,8 +38,6 @@ test('an empty catalog', async ({ page, context, t, seeder, signIn, capture }) =
 });
 
 test('the Catalog tab', async ({ page, t, seeder, signIn, capture }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  const openSection = (name: string) => page.getByRole('radio', { name, exact: true }).click();
   await seeder.importSystem('xingfa-55');
   await seeder.importSystem('sunny-plast-sliding');
   await seeder.importSystem('pma-55', { hasPrices: false });
@@ -47,42 +45,40 @@ test('the Catalog tab', async ({ page, t, seeder, signIn, capture }) => {
   await page.getByText('Xingfa 55').waitFor();
   await capture('catalog');
 
-  await pressButton(t('catalog.add.systems'));
+  await clickButton(page, t('catalog.add.systems'));
   await capture('catalog-add-system');
 
-  await pressButton(t('common.close'));
-  await openSection(t('catalog.tabs.glassTypes'));
+  await clickButton(page, t('common.close'));
+  await clickRadio(page, t('catalog.tabs.glassTypes'));
   await capture('catalog-glass');
 
-  await pressButton(t('catalog.add.glassTypes'));
+  await clickButton(page, t('catalog.add.glassTypes'));
   await capture('glass-form');
 
-  await pressButton(t('common.close'));
-  await openSection(t('catalog.tabs.accessories'));
+  await clickButton(page, t('common.close'));
+  await clickRadio(page, t('catalog.tabs.accessories'));
   await capture('catalog-accessories');
 
-  await pressButton(t('catalog.add.accessories'));
+  await clickButton(page, t('catalog.add.accessories'));
   await capture('accessory-form');
 
-  await pressButton(t('common.close'));
-  await openSection(t('catalog.tabs.accessorySets'));
+  await clickButton(page, t('common.close'));
+  await clickRadio(page, t('catalog.tabs.accessorySets'));
   await capture('catalog-accessory-sets');
 
   await page.getByRole('button', { name: /₫/ }).first().click();
   await capture('accessory-set-form');
 
-  await pressButton(t('catalog.accessorySet.addItem'));
+  await clickButton(page, t('catalog.accessorySet.addItem'));
   await capture('accessory-set-add-item');
 
-  await pressButton(t('common.close'));
-  await pressButton(t('common.close'));
+  await clickButton(page, t('common.close'));
+  await clickButton(page, t('common.close'));
   await page.getByRole('searchbox').fill('cửa cuốn');
   await capture('catalog-no-results');
 });
 
 test('System detail', async ({ page, t, seeder, signIn, capture }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  const openSection = (name: string) => page.getByRole('radio', { name, exact: true }).click();
   const systemId = await seeder.importSystem('xingfa-55');
   const templateId = await seeder.importSystem('pma-55', { hasPrices: false });
   await signIn(seeder.login, { route: `/systems/${systemId}` });
@@ -93,36 +89,36 @@ test('System detail', async ({ page, t, seeder, signIn, capture }) => {
   await firstProfile.click();
   await capture('profile-form');
 
-  await pressButton(t('common.close'));
+  await clickButton(page, t('common.close'));
   await page
     .getByRole('button', { name: t('catalog.actions.menu', { name: '' }) })
     .first()
     .click();
   await capture('profile-menu');
 
-  await pressButton(t('common.delete'));
+  await clickButton(page, t('common.delete'));
   await capture('profile-delete');
 
-  await pressButton(t('common.delete'));
+  await clickButton(page, t('common.delete'));
   await page.getByText(t('catalog.actions.inUseMessage')).waitFor();
   await capture('profile-in-use');
 
-  await pressButton(t('common.cancel'));
-  await pressButton(t('catalog.system.prices'));
-  await openSection(t('catalog.bulkPrice.modes.increase'));
+  await clickButton(page, t('common.cancel'));
+  await clickButton(page, t('catalog.system.prices'));
+  await clickRadio(page, t('catalog.bulkPrice.modes.increase'));
   await page.getByLabel(t('catalog.bulkPrice.percent')).fill('5');
   await capture('system-bulk-price');
 
-  await pressButton(t('catalog.bulkPrice.apply'));
+  await clickButton(page, t('catalog.bulkPrice.apply'));
   await page.getByRole('status').waitFor();
-  await openSection(t('catalog.tabs.colors'));
+  await clickRadio(page, t('catalog.tabs.colors'));
   await capture('system-colors');
 
-  await pressButton(t('catalog.add.colors'));
+  await clickButton(page, t('catalog.add.colors'));
   await capture('color-form');
 
   await page.goto(`/systems/${templateId}`);
-  await openSection(t('catalog.tabs.constants'));
+  await clickRadio(page, t('catalog.tabs.constants'));
   await capture('system-template-constants');
 
   await page
@@ -131,7 +127,7 @@ test('System detail', async ({ page, t, seeder, signIn, capture }) => {
     .click();
   await capture('constant-form');
 
-  await pressButton(t('common.close'));
-  await pressButton(t('common.moreActions'));
+  await clickButton(page, t('common.close'));
+  await clickButton(page, t('common.moreActions'));
   await capture('system-menu');
 });

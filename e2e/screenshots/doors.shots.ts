@@ -2,12 +2,9 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/steps';
 
 const MODEL_NAME = 'Cửa đi 2 cánh, ô fix';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function fillSize(page: Page, t: TFunction, name: string, text: string) {
   return page.getByRole('textbox', { name: t('doors.form.sizeLabel', { name }) }).fill(text);

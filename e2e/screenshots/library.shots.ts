@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { fillField, getButton } from '../support/steps';
 
 async function scrollTo(page: Page, text: string) {
   const target = page.getByText(text, { exact: true }).last();
@@ -62,8 +59,6 @@ test('files and prices', async ({ page, seeder, signIn, capture, t }) => {
 });
 
 test('calibration', async ({ page, seeder, signIn, capture, t }) => {
-  const fillField = (name: string, text: string) =>
-    page.getByRole('textbox', { name, exact: true }).fill(text);
   const systemId = await seeder.importSystem('viet-phap-450', { hasPrices: false });
   await signIn(seeder.login, { route: `/systems/${systemId}/calibrate` });
   const modelButton = getButton(page, /^Cửa đi 1 cánh [^,]/);
@@ -73,18 +68,18 @@ test('calibration', async ({ page, seeder, signIn, capture, t }) => {
   await modelButton.click();
   await capture('calibration-blank');
 
-  await fillField(t('calibration.size.width'), '940');
-  await fillField(t('calibration.size.height'), '2200');
+  await fillField(page, t('calibration.size.width'), '940');
+  await fillField(page, t('calibration.size.height'), '2200');
   await getButton(page, t('calibration.measurements.omitLabel', { name: 'Ốp chân cánh' })).click();
-  await fillField('Nẹp đứng cửa đi', '2015');
-  await fillField('Rộng kính cửa đi', '916');
-  await fillField('Cao kính cửa đi', '2009');
+  await fillField(page, 'Nẹp đứng cửa đi', '2015');
+  await fillField(page, 'Rộng kính cửa đi', '916');
+  await fillField(page, 'Cao kính cửa đi', '2009');
   await getButton(page, t('calibration.review.open')).click();
   await scrollTo(page, t('calibration.measurements.title'));
   await capture('calibration-refused');
 
-  await fillField('Nẹp ngang cửa đi', '684');
-  await fillField('Rộng kính cửa đi', '716');
+  await fillField(page, 'Nẹp ngang cửa đi', '684');
+  await fillField(page, 'Rộng kính cửa đi', '716');
   await getButton(page, t('calibration.review.open')).click();
   await capture('calibration-review');
   await scrollTo(page, t('calibration.review.readyModels'));

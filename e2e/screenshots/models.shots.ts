@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { clickButton, clickRadio } from '../support/steps';
 
 test('the Models tab', async ({ page, t, seeder, signIn, capture }) => {
   await signIn(seeder.login, { route: '/models' });
@@ -29,8 +30,6 @@ test('the Models tab', async ({ page, t, seeder, signIn, capture }) => {
 });
 
 test('the Model editor', async ({ page, t, seeder, signIn, capture }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  const openTab = (name: string) => page.getByRole('radio', { name, exact: true }).click();
   await seeder.importSystem('xingfa-55');
   const { modelIdsByKey } = await seeder.fetchData();
   await signIn(seeder.login, {
@@ -46,38 +45,38 @@ test('the Model editor', async ({ page, t, seeder, signIn, capture }) => {
   await page.getByLabel(t('models.rules.fields.lengthExpr')).fill('(W-60)/2+rongCanh');
   await capture('model-part-form-error');
 
-  await pressButton(t('common.done'));
+  await clickButton(page, t('common.done'));
   await capture('model-parts-error');
 
   await page.getByText(t('models.rules.add.accessory')).scrollIntoViewIfNeeded();
   await capture('model-parts-glass');
 
-  await openTab(t('models.editor.tabs.values'));
+  await clickRadio(page, t('models.editor.tabs.values'));
   await capture('model-variables');
 
   await page.getByRole('button', { name: /H1 =/ }).click();
   await capture('model-parameter-form');
 
-  await pressButton(t('common.close'));
-  await pressButton(t('models.values.addVariable'));
+  await clickButton(page, t('common.close'));
+  await clickButton(page, t('models.values.addVariable'));
   await capture('model-variable-form');
 
-  await pressButton(t('common.close'));
-  await openTab(t('models.editor.tabs.layout'));
+  await clickButton(page, t('common.close'));
+  await clickRadio(page, t('models.editor.tabs.layout'));
   await capture('model-layout');
 
-  await openTab(t('models.editor.tabs.general'));
+  await clickRadio(page, t('models.editor.tabs.general'));
   await page.getByText(t('models.picture.hint')).scrollIntoViewIfNeeded();
   await capture('model-details');
 
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(t('common.picture.choose'));
+  await clickButton(page, t('common.picture.choose'));
   await (
     await fileChooser
   ).setFiles({ name: 'model.png', mimeType: 'image/png', buffer: await page.screenshot() });
   await page.getByText(t('common.picture.remove')).scrollIntoViewIfNeeded();
   await capture('model-picture');
 
-  await pressButton(t('common.moreActions'));
+  await clickButton(page, t('common.moreActions'));
   await capture('model-menu');
 });
