@@ -61,7 +61,7 @@ export function SystemOverview({
             ])}
           </Text>
           {system.source !== '' && (
-            <Text variant="caption" color="textMuted" numberOfLines={3}>
+            <Text variant="caption" color="textMuted" numberOfLines={4}>
               {system.source}
             </Text>
           )}

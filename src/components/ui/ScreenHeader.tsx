@@ -62,8 +62,8 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingHorizontal: spacing.xs, paddingVertical: 6 },
-  tabHeader: { paddingLeft: spacing.lg, paddingTop: spacing.md },
-  titles: { paddingRight: spacing.md },
+  header: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  tabHeader: { minHeight: 64, paddingLeft: spacing.lg },
+  titles: { paddingRight: spacing.md, paddingVertical: spacing.xs },
   textAction: { paddingRight: spacing.md },
 });
