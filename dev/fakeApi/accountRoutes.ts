@@ -4,7 +4,7 @@ import type { FakeDatabase, User } from './FakeDatabase';
 import { FakeApiError, type Routes } from './http';
 
 /** The fake sends no mail, and accepts this code for every password reset. */
-export const FAKE_RESET_CODE = '12345678';
+const FAKE_RESET_CODE = '12345678';
 
 function checkPassword(user: User, password: string, field: string): void {
   if (user.password !== password) throw new FakeApiError(422, 'wrong_password', field);

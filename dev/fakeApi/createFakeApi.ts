@@ -8,7 +8,7 @@ import { createProjectRoutes } from './projectRoutes';
 import { createSyncRoutes } from './syncRoutes';
 import { createWorkshopRoutes } from './workshopRoutes';
 
-export const FAKE_API_URL = 'http://fake-api.invalid';
+const FAKE_API_URL = 'http://fake-api.invalid';
 
 export interface FakeApiSwitches {
   delayMs: number;

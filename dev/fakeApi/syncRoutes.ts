@@ -5,7 +5,7 @@ import type { FakeDatabase } from './FakeDatabase';
 import { groupRows, listRecords, type FakeWorkshop, type Row } from './FakeWorkshop';
 import type { Routes } from './http';
 
-export const FAKE_PAGE_SIZE = 200;
+const FAKE_PAGE_SIZE = 200;
 
 function getSortKey({ record }: Row): string {
   return `${String(record.revision).padStart(12, '0')}.${record.id}`;

@@ -4,7 +4,7 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
-export function getField(page: Page, name: string) {
+function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 

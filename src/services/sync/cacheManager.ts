@@ -5,7 +5,7 @@ import { createContentTables } from '../store/tables';
 import type { WorkspaceContext } from './context';
 import { findProjectsToEvict, getRecentProjectIds } from './eviction';
 
-export const CACHE_WRITE_DELAY_MS = 300;
+const CACHE_WRITE_DELAY_MS = 300;
 
 export interface CacheManager {
   /** Brings a cached project's contents into memory. An unreadable project leaves the cache. */

@@ -8,7 +8,7 @@ import { discardMutations, type EnqueueMutations } from './mutationQueue';
 import { getReferencedIds } from './references';
 
 /** How long a catalog delete waits to hear whether an uncached project uses the record. */
-export const DELETE_REPLY_TIMEOUT_MS = 2000;
+const DELETE_REPLY_TIMEOUT_MS = 2000;
 
 export interface RecordReference {
   kind: DeletableKind;

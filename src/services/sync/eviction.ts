@@ -1,9 +1,9 @@
 import type { Cache } from '../store/cacheSlice';
 
-export const PREFETCHED_PROJECT_COUNT = 10;
+const PREFETCHED_PROJECT_COUNT = 10;
 export const MAX_CACHED_PROJECT_COUNT = 30;
 /** The total length of the cached projects' JSON. */
-export const MAX_CACHED_LENGTH = 20_000_000;
+const MAX_CACHED_LENGTH = 20_000_000;
 
 /** Returns the projects that changed last on the server. */
 export function getRecentProjectIds(cache: Cache): string[] {

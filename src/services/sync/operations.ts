@@ -5,7 +5,7 @@ import { MAX_REQUEST_BYTES } from '../limits';
 import type { Operation, SavedRecord, SaveOperation } from '../store/mutations';
 
 /** Far under 1 MB, so that a batch uploads within the request timeout on a weak signal. */
-export const MAX_BATCH_LENGTH = 100_000;
+const MAX_BATCH_LENGTH = 100_000;
 
 /** Each byte beyond ASCII becomes one `%XX` escape. */
 function countUtf8Bytes(text: string): number {

@@ -10,7 +10,7 @@ import { rejectMutation } from './rejections';
 import { sendMutation, type Reply } from './sendMutation';
 
 /** After this many server failures on one mutation, the user may set it aside. */
-export const STALLED_FAILURE_COUNT = 3;
+const STALLED_FAILURE_COUNT = 3;
 
 /** These refuse the sender or the moment, and not the mutation. */
 const RETRIED_STATUSES = [401, 403, 408, 429];

@@ -23,11 +23,7 @@ function getRequiredIds(operation: Operation): string[] {
 }
 
 /** Returns those of `laterMutations` that need a record which `failed` would have created. */
-export function findDependents(
-  failed: Mutation,
-  laterMutations: Mutation[],
-  cache: Tables,
-): Mutation[] {
+function findDependents(failed: Mutation, laterMutations: Mutation[], cache: Tables): Mutation[] {
   const missingIds = new Set(getCreatedIds(failed.operation, cache));
   const dependents: Mutation[] = [];
   for (const mutation of laterMutations) {

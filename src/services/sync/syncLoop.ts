@@ -8,9 +8,9 @@ import type { WorkspaceContext } from './context';
 import { pullChanges, pullProject } from './pull';
 import { createPush } from './push';
 
-export const SLOW_SYNC_MS = 1000;
+const SLOW_SYNC_MS = 1000;
 /** Catches changes that an open socket did not announce, as when the server's Redis is down. */
-export const POLL_INTERVAL_MS = 60_000;
+const POLL_INTERVAL_MS = 60_000;
 
 export interface SyncLoopOptions {
   getToken: () => string | undefined;

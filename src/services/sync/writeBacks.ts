@@ -8,7 +8,7 @@ import { discardMutations, type EnqueueMutations } from './mutationQueue';
  * A price comes back wrong when the server refuses it, or when a device on another release derives
  * another one. After this many identical writes in a row, this device leaves it.
  */
-export const MAX_PRICE_WRITE_COUNT = 3;
+const MAX_PRICE_WRITE_COUNT = 3;
 
 export interface WriteBackActions {
   /** Each result applies only while its door has the inputs that it was calculated from. */

@@ -6,9 +6,9 @@ export {
   isBarCut,
 } from './bars';
 export { getProfilePlans } from './getProfilePlans';
-export { getCutColor, getProfileColorKey, groupPieces } from './groupPieces';
+export { getCutColor } from './groupPieces';
 export { optimizeCutsCached } from './optimizeCutsCached';
-export { addToTally, countPieces, getPieceKey, mergeEqualPieces, type PieceTally } from './pieces';
+export { countPieces, getPieceKey, mergeEqualPieces, type PieceTally } from './pieces';
 export { planProject, planRemainingPieces } from './planRemainingPieces';
 export type {
   BarGroup,

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { ApiError } from '../../api/errors';
 import type { KeyValueStorage } from '../../device/services';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so this many stay under 1 MB. */
-export const MAX_VALUE_LENGTH = 330_000;
+const MAX_VALUE_LENGTH = 330_000;
 
 const PART_SEPARATOR = '#';
 
