@@ -1,13 +1,13 @@
 import { Fraction, yieldToEventLoop } from '../../../utils';
 import type { ProfileSnapshot } from '../../api/records';
 import type { PieceGroup } from '../cutting';
+import type { CalculatedDoor } from '../door';
 import {
   getCutColor,
   getUsableLengthMm,
   optimizeCutsCached,
   type StockSettings,
 } from '../planning';
-import type { PriceableDoor } from './types';
 
 /** The bars that a whole project takes of one profile and color, oversize pieces aside. */
 export interface BarUsage {
@@ -28,7 +28,7 @@ interface BarDemand {
 /** Keyed by `getBarKey`. */
 export type BarDemands = ReadonlyMap<string, BarDemand>;
 
-function getStock({ snapshot }: PriceableDoor, { stockLengthMm }: ProfileSnapshot): StockSettings {
+function getStock({ snapshot }: CalculatedDoor, { stockLengthMm }: ProfileSnapshot): StockSettings {
   return { stockLengthMm, kerfMm: snapshot.kerfMm, endTrimMm: snapshot.endTrimMm };
 }
 
@@ -36,15 +36,15 @@ function getStock({ snapshot }: PriceableDoor, { stockLengthMm }: ProfileSnapsho
  * The key includes the door's stored stock settings. A stale door therefore keeps its share when
  * another door is saved under a new stock length or kerf.
  */
-function getBarKey(door: PriceableDoor, profile: ProfileSnapshot): string {
+function getBarKey(door: CalculatedDoor, profile: ProfileSnapshot): string {
   const { stockLengthMm, kerfMm, endTrimMm } = getStock(door, profile);
   return [profile.id, stockLengthMm, kerfMm, endTrimMm, getCutColor(profile, door.color)].join('/');
 }
 
 function collectDemand(
-  door: PriceableDoor,
+  door: CalculatedDoor,
   profile: ProfileSnapshot,
-  projectDoors: readonly PriceableDoor[],
+  projectDoors: readonly CalculatedDoor[],
 ): BarDemand {
   const stock = getStock(door, profile);
   const usableLengthMm = getUsableLengthMm(stock);
@@ -65,12 +65,12 @@ function getUsedLengthMm({ pieces, stock }: BarDemand): number {
   return pieces.reduce((sum, piece) => sum + (piece.lengthMm + stock.kerfMm) * piece.pieceCount, 0);
 }
 
-export function listProfilesPricedPerBar(door: PriceableDoor): ProfileSnapshot[] {
+export function listProfilesPricedPerBar(door: CalculatedDoor): ProfileSnapshot[] {
   return door.snapshot.profiles.filter((profile) => profile.priceMode === 'perBar');
 }
 
 /** Returns the project's demand for each profile and color that is priced per bar. */
-export function collectBarDemands(doors: readonly PriceableDoor[]): BarDemands {
+export function collectBarDemands(doors: readonly CalculatedDoor[]): BarDemands {
   const demands = new Map<string, BarDemand>();
   for (const door of doors) {
     for (const profile of listProfilesPricedPerBar(door)) {
@@ -93,12 +93,12 @@ export async function planBarUsages(demands: BarDemands, signal?: AbortSignal): 
 }
 
 /** The used length by bar key. The Door form passes the same array on every keystroke. */
-const usedLengthsByDoors = new WeakMap<readonly PriceableDoor[], Map<string, number>>();
+const usedLengthsByDoors = new WeakMap<readonly CalculatedDoor[], Map<string, number>>();
 
 /** Estimates the bars of `door`'s profiles from their total length, without planning cuts. */
 export function estimateBarUsages(
-  door: PriceableDoor,
-  otherDoors: readonly PriceableDoor[],
+  door: CalculatedDoor,
+  otherDoors: readonly CalculatedDoor[],
 ): BarUsages {
   const otherLengthsMm = usedLengthsByDoors.get(otherDoors) ?? new Map<string, number>();
   usedLengthsByDoors.set(otherDoors, otherLengthsMm);
@@ -124,7 +124,7 @@ export function estimateBarUsages(
  * plus kerf, and for each oversize piece the whole bars that its length needs.
  */
 export function getBarShare(
-  door: PriceableDoor,
+  door: CalculatedDoor,
   profile: ProfileSnapshot,
   barUsages: BarUsages,
 ): Fraction {

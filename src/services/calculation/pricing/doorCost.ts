@@ -1,9 +1,10 @@
 import { Fraction, getMarkupFactor, roundHalfUp, toFraction } from '../../../utils';
 import type { ProfileSnapshot } from '../../api/records';
+import type { CalculatedDoor } from '../door';
 import { type BarUsages, getBarShare } from './barShares';
 import { getAreaM2 } from './billedArea';
 import { getBarPrice } from './profilePrice';
-import type { CostComponents, PriceableDoor } from './types';
+import type { CostComponents } from './types';
 
 /** Sums exactly and rounds once. Returns null when any of `costs` is null. */
 function roundSum(costs: readonly (Fraction | null)[]): number | null {
@@ -16,7 +17,7 @@ function roundSum(costs: readonly (Fraction | null)[]): number | null {
 }
 
 function getProfileCost(
-  door: PriceableDoor,
+  door: CalculatedDoor,
   profile: ProfileSnapshot,
   barUsages: BarUsages,
 ): Fraction | null {
@@ -32,7 +33,7 @@ function getProfileCost(
     .mul(getMarkupFactor(door.snapshot.wastePct));
 }
 
-function getGlassCosts(door: PriceableDoor): (Fraction | null)[] {
+function getGlassCosts(door: CalculatedDoor): (Fraction | null)[] {
   // A pane without a glass type has no entry in the snapshot, and costs nothing.
   return door.snapshot.glassTypes.flatMap(({ id, pricePerM2 }) =>
     door.panes
@@ -44,7 +45,10 @@ function getGlassCosts(door: PriceableDoor): (Fraction | null)[] {
 }
 
 /** Returns the cost of one set, from the catalog values stored with the door. */
-export function calculateCostComponents(door: PriceableDoor, barUsages: BarUsages): CostComponents {
+export function calculateCostComponents(
+  door: CalculatedDoor,
+  barUsages: BarUsages,
+): CostComponents {
   return {
     profiles: roundSum(
       door.snapshot.profiles.map((profile) => getProfileCost(door, profile, barUsages)),

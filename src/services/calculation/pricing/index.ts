@@ -12,11 +12,4 @@ export { priceDoors, priceLine, sumLines } from './priceDoors';
 export { calculateBarCost } from './profilePrice';
 export { calculateMarkupPct, calculateProfit, calculateProfitAfterPurchase } from './profit';
 export { calculateProjectTotals, type ProjectTotals } from './totals';
-export type {
-  CostComponents,
-  DoorPricing,
-  MissingPrice,
-  PriceableDoor,
-  PricedDoors,
-  PricedLine,
-} from './types';
+export type { CostComponents, DoorPricing, MissingPrice, PricedDoors, PricedLine } from './types';

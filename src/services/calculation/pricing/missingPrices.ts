@@ -1,12 +1,12 @@
 import type { Catalog } from '../catalog';
-import { getProfileLabel } from '../door';
-import type { MissingPrice, PriceableDoor } from './types';
+import { type CalculatedDoor, getProfileLabel } from '../door';
+import type { MissingPrice } from './types';
 
 export function removeRepeatedPrices(missingPrices: readonly MissingPrice[]): MissingPrice[] {
   return [...new Map(missingPrices.map((item) => [`${item.kind}:${item.id}`, item])).values()];
 }
 
-export function findMissingPrices(door: PriceableDoor): MissingPrice[] {
+export function findMissingPrices(door: CalculatedDoor): MissingPrice[] {
   const missingPrices: MissingPrice[] = [];
   for (const profile of door.snapshot.profiles) {
     if (!door.parts.some((part) => part.profileId === profile.id)) continue;

@@ -1,3 +1,4 @@
+import type { CalculatedDoor } from '../door';
 import {
   calculatePrice,
   discardIfOverLimit,
@@ -9,18 +10,18 @@ import { type BarUsages, estimateBarUsages } from './barShares';
 import { getOverridePrice } from './billedArea';
 import { calculateCostComponents } from './doorCost';
 import { findMissingPrices } from './missingPrices';
-import type { DoorPricing, PriceableDoor } from './types';
+import type { DoorPricing } from './types';
 
 /** Returns the door's price override if it has one, else `cost` plus the margin. */
 export function calculateSetPrice(
-  door: PriceableDoor,
+  door: CalculatedDoor,
   { cost, marginPct }: { cost: number | null; marginPct: number },
 ): number | null {
   return getOverridePrice(door) ?? (cost === null ? null : calculatePrice({ cost, marginPct }));
 }
 
 export function priceDoor(
-  door: PriceableDoor,
+  door: CalculatedDoor,
   marginPct: number,
   barUsages: BarUsages,
 ): DoorPricing {
@@ -46,8 +47,8 @@ export function priceDoor(
  * project. `isEstimate` is true when the cost rests on a bar count that a plan may raise.
  */
 export function estimateDoorPrice(input: {
-  door: PriceableDoor;
-  otherDoors: readonly PriceableDoor[];
+  door: CalculatedDoor;
+  otherDoors: readonly CalculatedDoor[];
   marginPct: number;
 }): DoorPricing & { isEstimate: boolean } {
   const barUsages = estimateBarUsages(input.door, input.otherDoors);

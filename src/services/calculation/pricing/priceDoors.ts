@@ -1,13 +1,14 @@
 import { yieldToEventLoop } from '../../../utils';
+import type { CalculatedDoor } from '../door';
 import { discardIfOverLimit, exceedsAmountLimit, multiplyAmount, sumAmounts } from './amounts';
 import { type BarUsages, collectBarDemands, planBarUsages } from './barShares';
 import { removeRepeatedPrices } from './missingPrices';
 import { priceDoor } from './priceDoor';
-import type { PriceableDoor, PricedDoors, PricedLine } from './types';
+import type { PricedDoors, PricedLine } from './types';
 
 const DOORS_PER_TASK = 100;
 
-export function priceLine<TDoor extends PriceableDoor>(
+export function priceLine<TDoor extends CalculatedDoor>(
   door: TDoor,
   marginPct: number,
   barUsages: BarUsages,
@@ -15,7 +16,7 @@ export function priceLine<TDoor extends PriceableDoor>(
   return { door, ...priceDoor(door, marginPct, barUsages) };
 }
 
-export function sumLines<TDoor extends PriceableDoor>(
+export function sumLines<TDoor extends CalculatedDoor>(
   lines: PricedLine<TDoor>[],
 ): PricedDoors<TDoor> {
   const sumSets = (getAmount: (line: PricedLine) => number | null): number | null =>
@@ -42,7 +43,7 @@ export function sumLines<TDoor extends PriceableDoor>(
  * Prices `doors` from their snapshots, and yields to the event loop as it goes. `doors` must be
  * all of one project, because they share the bars of a profile that is priced per bar.
  */
-export async function priceDoors<TDoor extends PriceableDoor>(
+export async function priceDoors<TDoor extends CalculatedDoor>(
   { doors, marginPct }: { doors: readonly TDoor[]; marginPct: number },
   { signal }: { signal?: AbortSignal } = {},
 ): Promise<PricedDoors<TDoor>> {

@@ -1,6 +1,4 @@
-import type { DoorResult, DoorSpec } from '../../api/records';
-
-export type PriceableDoor = DoorSpec & DoorResult;
+import type { CalculatedDoor } from '../door';
 
 /** A catalog value that a door needs and that its snapshot lacks. */
 export interface MissingPrice {
@@ -32,12 +30,12 @@ export interface DoorPricing {
   isOverLimit: boolean;
 }
 
-export interface PricedLine<TDoor extends PriceableDoor = PriceableDoor> extends DoorPricing {
+export interface PricedLine<TDoor extends CalculatedDoor = CalculatedDoor> extends DoorPricing {
   door: TDoor;
 }
 
 /** `components`, `cost` and `subtotal` are sums over every set of every line. */
-export interface PricedDoors<TDoor extends PriceableDoor = PriceableDoor> {
+export interface PricedDoors<TDoor extends CalculatedDoor = CalculatedDoor> {
   /** In the order of the given doors. */
   lines: PricedLine<TDoor>[];
   components: CostComponents;
