@@ -27,7 +27,7 @@ interface Workshop {
   door: DoorInput;
 }
 
-const pull = (api: Api, query = {}) => readData(api.GET('/sync', { params: { query } }));
+const pullPage = (api: Api, query = {}) => readData(api.GET('/sync', { params: { query } }));
 
 function putDoor({ api, params }: Workshop, door: DoorInput, headers = {}) {
   const body = { records: [{ ...door, baseRevision: 1_000_000 }] };
@@ -89,7 +89,7 @@ for (const [serverName, createServer] of Object.entries(SERVERS)) {
     });
 
     test('gives a new workshop its default settings', async ({ workshop: { api } }) => {
-      expect((await pull(api)).workshop).toMatchObject({
+      expect((await pullPage(api)).workshop).toMatchObject({
         currency: 'VND',
         kerfMm: 5,
         defaultMarginPct: 20,
@@ -111,7 +111,7 @@ for (const [serverName, createServer] of Object.entries(SERVERS)) {
     test('refuses workshop routes to a member who left', async ({ workshop: { team } }) => {
       const { api } = (await team.addMember()).runtime;
       await api.POST('/workshop/leave');
-      expect(await getRefusal(pull(api))).toBe('403 no_workshop');
+      expect(await getRefusal(pullPage(api))).toBe('403 no_workshop');
     });
 
     test("says what the owner's deletion removes", async ({ workshop: { api } }) => {
@@ -141,7 +141,7 @@ for (const [serverName, createServer] of Object.entries(SERVERS)) {
     });
 
     test("sums the doors into the project's row", async ({ workshop: { api, door } }) => {
-      expect((await pull(api)).projects).toMatchObject([
+      expect((await pullPage(api)).projects).toMatchObject([
         { doorCount: 2, subtotal: 240, thumbnails: [door.elevation] },
       ]);
     });
@@ -151,13 +151,13 @@ for (const [serverName, createServer] of Object.entries(SERVERS)) {
       const firstReply = await putDoor(workshop, { ...workshop.door, qty: 3 }, headers);
       await putDoor(workshop, { ...workshop.door, qty: 5 });
       expect(await putDoor(workshop, { ...workshop.door, qty: 3 }, headers)).toEqual(firstReply);
-      expect((await pull(workshop.api)).doors).toMatchObject([{ qty: 5 }]);
+      expect((await pullPage(workshop.api)).doors).toMatchObject([{ qty: 5 }]);
     });
 
     test('pulls only what changed since a revision', async ({ workshop }) => {
-      const { revision: sinceRevision } = await pull(workshop.api);
+      const { revision: sinceRevision } = await pullPage(workshop.api);
       await putDoor(workshop, { ...workshop.door, qty: 3 });
-      expect(await pull(workshop.api, { sinceRevision })).toMatchObject({
+      expect(await pullPage(workshop.api, { sinceRevision })).toMatchObject({
         revision: sinceRevision + 1,
         workshop: null,
         models: [],
@@ -169,8 +169,8 @@ for (const [serverName, createServer] of Object.entries(SERVERS)) {
     test("pulls the index apart from a project's contents", async ({
       workshop: { api, params },
     }) => {
-      expect(await pull(api, { scope: 'index' })).toMatchObject({ projects: [{}], doors: [] });
-      expect(await pull(api, params.path)).toMatchObject({ projects: [], doors: [{}] });
+      expect(await pullPage(api, { scope: 'index' })).toMatchObject({ projects: [{}], doors: [] });
+      expect(await pullPage(api, params.path)).toMatchObject({ projects: [], doors: [{}] });
     });
 
     test('leaves a tombstone, and refuses edits until a restore', async ({ workshop }) => {
@@ -179,7 +179,9 @@ for (const [serverName, createServer] of Object.entries(SERVERS)) {
       const { revision } = await readData(
         api.DELETE('/projects/{projectId}/doors/{id}', { params }),
       );
-      expect((await pull(api)).tombstones).toEqual([{ kind: 'doors', ...params.path, revision }]);
+      expect((await pullPage(api)).tombstones).toEqual([
+        { kind: 'doors', ...params.path, revision },
+      ]);
       expect(await getRefusal(putDoor(workshop, door))).toBe('409 deleted');
 
       await api.POST('/projects/{projectId}/doors/{id}/restore', { params });
@@ -194,7 +196,7 @@ for (const [serverName, createServer] of Object.entries(SERVERS)) {
     test('deletes a system with its profiles and models', async ({ workshop: { api, team } }) => {
       await api.DELETE('/projects/{id}', { params: { path: { id: team.projectId } } });
       await api.DELETE('/catalog/systems/{id}', { params: { path: { id: team.systemId } } });
-      const kinds = (await pull(api)).tombstones.map(({ kind }) => kind);
+      const kinds = (await pullPage(api)).tombstones.map(({ kind }) => kind);
       expect(kinds.sort()).toEqual(['models', 'profiles', 'projects', 'systems']);
     });
 
@@ -202,16 +204,18 @@ for (const [serverName, createServer] of Object.entries(SERVERS)) {
       const { api, params, door } = workshop;
       const body = { records: [{ ...door, widthMm: 900, price: 1 }] };
       await api.PUT('/projects/{projectId}/door-results', { params, body });
-      expect((await pull(api)).doors).toMatchObject([{ widthMm: 1200, price: 120 }]);
+      expect((await pullPage(api)).doors).toMatchObject([{ widthMm: 1200, price: 120 }]);
     });
 
     test('stores a price without touching updatedAt', async ({ workshop: { api, params } }) => {
-      const [door] = (await pull(api)).doors;
+      const [door] = (await pullPage(api)).doors;
       const body = {
         records: [{ id: door.id, computedAt: door.computedAt, cost: 200, price: 240 }],
       };
       await api.PUT('/projects/{projectId}/door-prices', { params, body });
-      expect((await pull(api)).doors).toMatchObject([{ price: 240, updatedAt: door.updatedAt }]);
+      expect((await pullPage(api)).doors).toMatchObject([
+        { price: 240, updatedAt: door.updatedAt },
+      ]);
     });
 
     test('keys a cut mark by its plan and bar', async ({
@@ -224,7 +228,7 @@ for (const [serverName, createServer] of Object.entries(SERVERS)) {
       await api.POST('/projects/{projectId}/cutplan', { params, body: { records: [plan] } });
       const body = { records: [{ planId: plan.id, barIndex: 3, isCut: true }] };
       await api.PUT('/projects/{projectId}/cut-marks', { params, body });
-      expect(await pull(api)).toMatchObject({
+      expect(await pullPage(api)).toMatchObject({
         cutPlans: [plan],
         cutMarks: [{ id: `${plan.id}:3` }],
       });
@@ -233,7 +237,7 @@ for (const [serverName, createServer] of Object.entries(SERVERS)) {
     test('moves a draft to quoted with a quote revision', async ({ workshop: { api, params } }) => {
       const body = { records: [buildQuoteRevision({ id: randomUUID(), ...params.path })] };
       await api.POST('/projects/{projectId}/quote-revisions', { params, body });
-      expect((await pull(api)).projects).toMatchObject([{ status: 'quoted' }]);
+      expect((await pullPage(api)).projects).toMatchObject([{ status: 'quoted' }]);
     });
 
     test('keeps the status when an edit leaves it out', async ({ workshop: { api, team } }) => {
@@ -242,7 +246,7 @@ for (const [serverName, createServer] of Object.entries(SERVERS)) {
       await api.PUT('/projects', {
         body: { records: [{ ...project, status: undefined, name: 'Renamed' }] },
       });
-      expect((await pull(api)).projects).toMatchObject([{ name: 'Renamed', status: 'done' }]);
+      expect((await pullPage(api)).projects).toMatchObject([{ name: 'Renamed', status: 'done' }]);
     });
   });
 }

@@ -7,13 +7,13 @@ import { calculateCutList } from './referenceDoors';
 const xingfa = getLibrarySystem(loadLibrary(), 'xingfa-55');
 const modelKeys = Object.keys(xingfa.modelIdsByKey).filter((key) => !key.startsWith('sliding-3'));
 
-const mitred = (code, lengthMm, count) => [`${code} ${lengthMm} 45/45`, count];
-const square = (code, lengthMm, count) => [`${code} ${lengthMm} 90/90`, count];
-const bead = (lengthMm, count) => square('C3295', lengthMm, count);
-const glass = (widthMm, heightMm, count) => [`glass ${widthMm}×${heightMm}`, count];
-const rectangle = (code, widthMm, heightMm, count) => [
-  mitred(code, widthMm, 2 * count),
-  mitred(code, heightMm, 2 * count),
+const describeMitredCut = (code, lengthMm, count) => [`${code} ${lengthMm} 45/45`, count];
+const describeSquareCut = (code, lengthMm, count) => [`${code} ${lengthMm} 90/90`, count];
+const describeBead = (lengthMm, count) => describeSquareCut('C3295', lengthMm, count);
+const describePane = (widthMm, heightMm, count) => [`glass ${widthMm}×${heightMm}`, count];
+const describeRectangle = (code, widthMm, heightMm, count) => [
+  describeMitredCut(code, widthMm, 2 * count),
+  describeMitredCut(code, heightMm, 2 * count),
 ];
 
 function listDoorPieces({ W, H, P, hasMidrail, opensInward }) {
@@ -21,18 +21,22 @@ function listDoorPieces({ W, H, P, hasMidrail, opensInward }) {
   const h = H - 49;
   const glazing = hasMidrail
     ? [
-        square('C3203', w - 126, P),
-        glass(w - 142, Math.floor((h - 177) / 2), 2 * P),
-        bead(w - 174, 4 * P),
-        bead(Math.floor((h - 166) / 2), 4 * P),
+        describeSquareCut('C3203', w - 126, P),
+        describePane(w - 142, Math.floor((h - 177) / 2), 2 * P),
+        describeBead(w - 174, 4 * P),
+        describeBead(Math.floor((h - 166) / 2), 4 * P),
       ]
-    : [glass(w - 142, h - 142, P), bead(w - 174, 2 * P), bead(h - 136, 2 * P)];
+    : [
+        describePane(w - 142, h - 142, P),
+        describeBead(w - 174, 2 * P),
+        describeBead(h - 136, 2 * P),
+      ];
   return [
-    mitred('C3328', W, 1),
+    describeMitredCut('C3328', W, 1),
     [`C3328 ${H} 45/90`, 2],
-    ...rectangle(opensInward ? 'C3332' : 'C3303', w, h, P),
-    square('C22900', w - 61, P),
-    square('C22903', h - 33, P - 1),
+    ...describeRectangle(opensInward ? 'C3332' : 'C3303', w, h, P),
+    describeSquareCut('C22900', w - 61, P),
+    describeSquareCut('C22903', h - 33, P - 1),
     ...glazing,
   ];
 }
@@ -41,12 +45,12 @@ function listWindowPieces({ W, H, P }) {
   const w = Math.round((W - { 1: 50, 2: 58 }[P]) / P);
   const h = H - 50;
   return [
-    ...rectangle('C3318', W, H, 1),
-    ...rectangle('C3202', w, h, P),
-    square('C22903', h - 67, P - 1),
-    bead(w - 152, 2 * P),
-    bead(h - 114, 2 * P),
-    glass(w - 120, h - 120, P),
+    ...describeRectangle('C3318', W, H, 1),
+    ...describeRectangle('C3202', w, h, P),
+    describeSquareCut('C22903', h - 67, P - 1),
+    describeBead(w - 152, 2 * P),
+    describeBead(h - 114, 2 * P),
+    describePane(w - 120, h - 120, P),
   ];
 }
 
@@ -54,33 +58,33 @@ function listSlidingPieces({ W, H, P }) {
   const w = Math.round(P === 2 ? (W - 14) / 2 : (W + 44) / 4);
   const h = H - 77;
   return [
-    ...rectangle('D23151', W, H, 1),
-    ...rectangle('D23156', w, h, P),
-    square('D23157', h, P),
-    square('D23158', h, P === 4 ? 1 : 0),
-    glass(w - 98, h - 98, P),
+    ...describeRectangle('D23151', W, H, 1),
+    ...describeRectangle('D23156', w, h, P),
+    describeSquareCut('D23157', h, P),
+    describeSquareCut('D23158', h, P === 4 ? 1 : 0),
+    describePane(w - 98, h - 98, P),
   ];
 }
 
 function listFixedPieces({ W, H, P }) {
   return [
-    ...rectangle('C3209', W, H, 1),
-    square('C3203', H - 52, P - 1),
-    bead(Math.round((W - 100 - 68 * (P - 1)) / P), 2 * P),
-    bead(H - 62, 2 * P),
-    glass(Math.round((W - 68 - 36 * (P - 1)) / P), H - 68, P),
+    ...describeRectangle('C3209', W, H, 1),
+    describeSquareCut('C3203', H - 52, P - 1),
+    describeBead(Math.round((W - 100 - 68 * (P - 1)) / P), 2 * P),
+    describeBead(H - 62, 2 * P),
+    describePane(Math.round((W - 68 - 36 * (P - 1)) / P), H - 68, P),
   ];
 }
 
 function listDividedTransomPieces({ W, H, B1 }) {
   return [
-    ...rectangle('C3209', W, H, 1),
-    square('C3203', H - 52, 2),
-    bead(H - 62, 6),
-    bead(B1 - 50 - 34, 4),
-    bead(W - 2 * B1 - 68, 2),
-    glass(B1 - 52, H - 68, 2),
-    glass(W - 2 * B1 - 36, H - 68, 1),
+    ...describeRectangle('C3209', W, H, 1),
+    describeSquareCut('C3203', H - 52, 2),
+    describeBead(H - 62, 6),
+    describeBead(B1 - 50 - 34, 4),
+    describeBead(W - 2 * B1 - 68, 2),
+    describePane(B1 - 52, H - 68, 2),
+    describePane(W - 2 * B1 - 36, H - 68, 1),
   ];
 }
 
@@ -105,7 +109,7 @@ function buildExpectedCutList({ modelKey, widthMm: W, heightMm: H, parameters, o
   });
   if (hasTransom) {
     const listPieces = modelKey.includes('divided') ? listDividedTransomPieces : listFixedPieces;
-    pieces.push(square('C3300', W, 1), ...listPieces({ W, H: H - H1 - 1, P: 1, B1 }));
+    pieces.push(describeSquareCut('C3300', W, 1), ...listPieces({ W, H: H - H1 - 1, P: 1, B1 }));
   }
   const cutList = {};
   for (const [piece, count] of pieces) {

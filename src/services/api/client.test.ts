@@ -2,17 +2,18 @@ import { createApi } from './client';
 
 const ACCOUNT = { id: 'user-1', email: 'an@example.com', membership: null };
 
-const respond = (status, body) => new Response(JSON.stringify(body), { status });
-const refuse = (status, code) => respond(status, { code, message: code, fields: {} });
+const createResponse = (status, body) => new Response(JSON.stringify(body), { status });
+const createErrorResponse = (status, code) =>
+  createResponse(status, { code, message: code, fields: {} });
 
 /** The stored token has expired, and `onRefresh` answers the refresh. */
-function setUpClient(onRefresh = async () => respond(200, { token: 'new' })) {
+function setUpClient(onRefresh = async () => createResponse(200, { token: 'new' })) {
   const session = { tokens: { accountId: 'user-1', token: 'old', refreshToken: 'refresh' } };
   const refresh = jest.fn(onRefresh);
   const fetch = jest.fn(async (request) => {
     if (request.url.endsWith('/auth/refresh')) return refresh();
     const isValid = request.headers.get('Authorization') === 'Bearer new';
-    return isValid ? respond(200, ACCOUNT) : refuse(401, 'invalid_token');
+    return isValid ? createResponse(200, ACCOUNT) : createErrorResponse(401, 'invalid_token');
   });
   const api = createApi(
     { apiUrl: 'http://api.invalid', fetch },
@@ -45,14 +46,14 @@ it('sends the body again after a refresh', async () => {
 });
 
 it('discards the tokens when the refresh is refused', async () => {
-  const { api, session } = setUpClient(async () => refuse(401, 'invalid_token'));
+  const { api, session } = setUpClient(async () => createErrorResponse(401, 'invalid_token'));
   await expect(api.GET('/account')).rejects.toMatchObject({ status: 401 });
   expect(session.tokens).toBeNull();
 });
 
 it.each([
   ['a network error', () => Promise.reject(new TypeError('failed')), 'network'],
-  ['a 503', async () => refuse(503, 'unavailable'), 'unavailable'],
+  ['a 503', async () => createErrorResponse(503, 'unavailable'), 'unavailable'],
   ['a 401 from a captive portal', async () => new Response('<html>', { status: 401 }), 'unknown'],
 ])('keeps the tokens after %s during the refresh', async (_name, onRefresh, code) => {
   const { api, session } = setUpClient(onRefresh);
@@ -63,7 +64,7 @@ it.each([
 it('does not repeat a request in the name of a user who signed in meanwhile', async () => {
   const { api, session } = setUpClient(async () => {
     session.tokens = { accountId: 'user-2', token: 'new', refreshToken: 'other' };
-    return refuse(401, 'invalid_token');
+    return createErrorResponse(401, 'invalid_token');
   });
   await expect(api.GET('/account')).rejects.toMatchObject({ status: 401 });
   expect(session.tokens.accountId).toBe('user-2');
@@ -79,7 +80,7 @@ it('does not refresh after a refused sign-in', async () => {
 it('throws the code and fields of an error body', async () => {
   const { api, fetch } = setUpClient();
   const fields = { 'records.0.widthMm': ['min_value'] };
-  fetch.mockResolvedValue(respond(422, { code: 'validation_error', message: '', fields }));
+  fetch.mockResolvedValue(createResponse(422, { code: 'validation_error', message: '', fields }));
   await expect(api.GET('/account')).rejects.toMatchObject({
     code: 'validation_error',
     status: 422,

@@ -4,7 +4,7 @@ import { createDraft, createEditDraft, openDraft } from './openDraft';
 const door = buildDoor({ revision: 4 });
 const editDraft = createEditDraft(door, 'vi');
 
-function open(input) {
+function openTestDraft(input) {
   return openDraft({
     catalog: buildCatalog(),
     records: { model: buildModel(), system: buildSystem() },
@@ -19,14 +19,14 @@ function open(input) {
 
 it('keeps the revision at which a restored edit was opened', () => {
   const storedDraft = { ...editDraft, values: { ...editDraft.values, widthMm: '13' } };
-  expect(open({ storedDraft, door: { ...door, revision: 9 } })).toMatchObject({
+  expect(openTestDraft({ storedDraft, door: { ...door, revision: 9 } })).toMatchObject({
     isRestored: true,
     draft: { baseRevision: 4, values: { widthMm: '13' } },
   });
 });
 
 it('ignores an edit draft that equals the stored door', () => {
-  expect(open({ storedDraft: editDraft, door: { ...door, revision: 9 } })).toMatchObject({
+  expect(openTestDraft({ storedDraft: editDraft, door: { ...door, revision: 9 } })).toMatchObject({
     isRestored: false,
     draft: { baseRevision: 9 },
   });
@@ -34,7 +34,7 @@ it('ignores an edit draft that equals the stored door', () => {
 
 it('ignores the draft of a new door that was saved before the app closed', () => {
   const storedDraft = createDraft(door.id, null, editDraft.values);
-  expect(open({ storedDraft, doors: [door] }).draft).toMatchObject({
+  expect(openTestDraft({ storedDraft, doors: [door] }).draft).toMatchObject({
     doorId: 'new-id',
     values: { widthMm: '' },
   });
@@ -42,6 +42,6 @@ it('ignores the draft of a new door that was saved before the app closed', () =>
 
 it('restores only the typed fields of an edit, over a width that was saved since', () => {
   const storedDraft = { ...editDraft, values: { ...editDraft.values, note: 'Cửa sau' } };
-  const { draft } = open({ storedDraft, door: { ...door, widthMm: 1400, revision: 9 } });
+  const { draft } = openTestDraft({ storedDraft, door: { ...door, widthMm: 1400, revision: 9 } });
   expect(draft.values).toMatchObject({ note: 'Cửa sau', widthMm: '1400' });
 });

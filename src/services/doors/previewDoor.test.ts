@@ -15,7 +15,7 @@ function buildContext(model) {
   return { catalog: buildCatalog({ models: [model] }), workshop: buildWorkshop() };
 }
 
-function preview(values, { model = buildModel(), savedDoor = door, ...input } = {}) {
+function previewValues(values, { model = buildModel(), savedDoor = door, ...input } = {}) {
   return previewDoor({
     ...buildContext(model),
     values: { ...toFormValues(door, 'vi'), ...values },
@@ -30,48 +30,51 @@ function preview(values, { model = buildModel(), savedDoor = door, ...input } = 
 }
 
 it('gives the same lengths and price for "1.200 mm" as for 1200', () => {
-  expect(preview({ widthMm: '1.200 mm' })).toMatchObject({
+  expect(previewValues({ widthMm: '1.200 mm' })).toMatchObject({
     result: { parts: [{ lengthMm: 1200 }, { lengthMm: 2000 }] },
     pricing: { cost: 640_000, price: 768_000 },
   });
 });
 
 it('asks for millimetres when the width is "1,2"', () => {
-  const { result, sizeMessages } = preview({ widthMm: '1,2' });
+  const { result, sizeMessages } = previewValues({ widthMm: '1,2' });
   expect(result).toBeNull();
   expect(sizeMessages.widthMm).toContain('common.validation.length');
 });
 
 it('shows no price while the price override does not parse', () => {
   const priceOverride = { mode: 'perSet', amount: '85,5', minAreaM2: '' };
-  expect(preview({ priceOverride }).pricing).toBeNull();
+  expect(previewValues({ priceOverride }).pricing).toBeNull();
 });
 
 describe('after the formulas changed', () => {
   const model = buildModelWithRail('W-10');
-  const keptDoor = { ...door, ...preview({}, { model }).keptResult };
+  const keptDoor = { ...door, ...previewValues({}, { model }).keptResult };
 
   it('offers the saved lengths when only the note was edited', () => {
-    const { result, keptResult } = preview({ note: 'Handle on the left' }, { model });
+    const { result, keptResult } = previewValues({ note: 'Handle on the left' }, { model });
     expect([keptResult.parts[0].lengthMm, result.parts[0].lengthMm]).toEqual([1200, 1190]);
   });
 
   it('does not offer the saved lengths for another width', () => {
-    expect(preview({ widthMm: '1201' }, { model }).keptResult).toBeNull();
+    expect(previewValues({ widthMm: '1201' }, { model }).keptResult).toBeNull();
   });
 
   it('goes on showing lengths that the owner kept', () => {
-    expect(preview({}, { model, savedDoor: keptDoor }).result.parts[0].lengthMm).toBe(1200);
+    expect(previewValues({}, { model, savedDoor: keptDoor }).result.parts[0].lengthMm).toBe(1200);
   });
 
   it('releases kept lengths on request', () => {
-    const { result } = preview({}, { model, savedDoor: keptDoor, prefersCurrentLengths: true });
+    const { result } = previewValues(
+      {},
+      { model, savedDoor: keptDoor, prefersCurrentLengths: true },
+    );
     expect(result.parts[0].lengthMm).toBe(1190);
   });
 
   it('lets a door that became invalid be saved, and leaves it stale', () => {
     const brokenModel = buildModelWithRail('W-5000');
-    const { result } = preview({ qty: '2' }, { model: brokenModel });
+    const { result } = previewValues({ qty: '2' }, { model: brokenModel });
     expect(result.parts[0].lengthMm).toBe(1200);
     expect(findCatalogChanges({ ...door, ...result }, buildContext(brokenModel))).toEqual([
       { kind: 'formulas', name: 'Fixed frame' },

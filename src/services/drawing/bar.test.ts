@@ -33,7 +33,7 @@ function getTextBox({ text, fontSize, x, y }) {
   return { left: x - halfWidth, right: x + halfWidth, top: y - fontSize, bottom: y };
 }
 
-function overlaps(first, second) {
+function areOverlapping(first, second) {
   const overlapsHorizontally = first.left < second.right && second.left < first.right;
   return overlapsHorizontally && first.top < second.bottom && second.top < first.bottom;
 }
@@ -87,7 +87,9 @@ test('never overlaps or clips labels', () => {
       const boxes = getLabels(drawing).map(getTextBox);
 
       expect(
-        boxes.filter((box, index) => boxes.slice(0, index).some((other) => overlaps(box, other))),
+        boxes.filter((box, index) =>
+          boxes.slice(0, index).some((other) => areOverlapping(box, other)),
+        ),
       ).toEqual([]);
       expect(
         boxes.filter((box) => box.left < 0 || box.right > width || box.bottom > drawing.height),

@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 afterEach(() => device.kill());
 
-const select = (name) => device.runtime.selectors[name](device.state);
+const runSelector = (name) => device.runtime.selectors[name](device.state);
 
 describe('a list row with pending edits', () => {
   it('sums the sets and the subtotal, and draws the doors in order', async () => {
@@ -66,8 +66,8 @@ describe('a list row with pending edits', () => {
 describe('structural sharing', () => {
   it('keeps the catalog, the workshop and other projects through a door save and its sync', async () => {
     const selectAll = () => [
-      select('selectCatalog'),
-      select('selectWorkshop'),
+      runSelector('selectCatalog'),
+      runSelector('selectWorkshop'),
       device.getProject('project-2'),
     ];
     const before = selectAll();
@@ -84,9 +84,9 @@ describe('structural sharing', () => {
   });
 
   it('keeps the projects and their doors through a catalog edit', async () => {
-    const [projects, doors] = [select('selectProjects'), device.getDoors('project-1')];
+    const [projects, doors] = [runSelector('selectProjects'), device.getDoors('project-1')];
     await device.save('models', buildModel({ name: 'Renamed' }), 1);
-    expect(select('selectProjects')).toBe(projects);
+    expect(runSelector('selectProjects')).toBe(projects);
     expect(device.getDoors('project-1')).toBe(doors);
   });
 
@@ -99,5 +99,5 @@ describe('structural sharing', () => {
 
 it('marks an edited door and its project as pending', async () => {
   await device.editDoor('project-1', 'door-1', { qty: 2 });
-  expect([...select('selectPendingIds')]).toEqual(['door-1', 'project-1']);
+  expect([...runSelector('selectPendingIds')]).toEqual(['door-1', 'project-1']);
 });

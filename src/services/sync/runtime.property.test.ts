@@ -27,7 +27,7 @@ const getQuantities = (doors) => Object.fromEntries(doors.map(({ id, qty }) => [
 async function runSteps(steps, check) {
   const { device, workshop } = await startFakeDevice();
   const expected = {};
-  const restart = async () => {
+  const restartDevice = async () => {
     await device.restart();
     await device.openProject('project-1');
   };
@@ -47,7 +47,7 @@ async function runSteps(steps, check) {
       device.writeCountUntilKill = writeCount;
       await device.workspace.flush();
       device.isOffline = true;
-      await restart();
+      await restartDevice();
     },
   };
   try {

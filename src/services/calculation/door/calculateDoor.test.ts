@@ -23,7 +23,7 @@ const TRANSOM_MODEL = {
   layout: { opening: 'fixed', hasMidrail: false, transomSplitExpr: 'H1', transomMullionExprs: [] },
 };
 
-function calculate({ spec = {}, rules, model = {}, system = {}, records = {} } = {}) {
+function calculateTestDoor({ spec = {}, rules, model = {}, system = {}, records = {} } = {}) {
   const modelRules = rules ? { rules: rules.map((rule) => buildRule(rule)) } : {};
   const catalog = buildCatalog({
     models: [buildModel({ ...model, ...modelRules })],
@@ -35,7 +35,7 @@ function calculate({ spec = {}, rules, model = {}, system = {}, records = {} } =
 
 describe('parts', () => {
   it('cuts 2 × 1200 and 2 × 2000 for a 1200 × 2000 fixed frame', () => {
-    expect(calculate().result.parts).toMatchObject([
+    expect(calculateTestDoor().result.parts).toMatchObject([
       { partName: 'Rail', lengthMm: 1200, count: 2, startAngle: 45, endAngle: 45 },
       { partName: 'Jamb', lengthMm: 2000, count: 2, startAngle: 45, endAngle: 45 },
     ]);
@@ -43,23 +43,26 @@ describe('parts', () => {
 
   it('omits a part with count 0 before evaluating its length', () => {
     const rules = [{ countExpr: 'P-2', lengthExpr: 'W/(P-2)' }];
-    expect(calculate({ model: { panels: 2 }, rules }).result.parts).toEqual([]);
+    expect(calculateTestDoor({ model: { panels: 2 }, rules }).result.parts).toEqual([]);
   });
 
   it.each(['P/2', '1-P', '2+1/10000'])('refuses the count %s with 3 panels', (countExpr) => {
-    expect(calculate({ model: { panels: 3 }, rules: [{ countExpr }] })).toEqual({
+    expect(calculateTestDoor({ model: { panels: 3 }, rules: [{ countExpr }] })).toEqual({
       result: null,
       errors: [{ code: 'invalidPart', partName: 'Rail' }],
     });
   });
 
   it('refuses a part that is negative inside the size range', () => {
-    const { errors } = calculate({ spec: { widthMm: 250 }, rules: [{ lengthExpr: '(W-300)/2' }] });
+    const { errors } = calculateTestDoor({
+      spec: { widthMm: 250 },
+      rules: [{ lengthExpr: '(W-300)/2' }],
+    });
     expect(errors).toEqual([{ code: 'invalidPart', partName: 'Rail' }]);
   });
 
   it('refuses a part that rounds to 0', () => {
-    expect(calculate({ rules: [{ lengthExpr: '0.4' }] }).result).toBeNull();
+    expect(calculateTestDoor({ rules: [{ lengthExpr: '0.4' }] }).result).toBeNull();
   });
 
   it('chooses a profile by opensInward', () => {
@@ -67,23 +70,23 @@ describe('parts', () => {
       { partName: 'Inward sash', countExpr: '2*opensInward' },
       { partName: 'Outward sash', countExpr: '2*(1-opensInward)' },
     ];
-    const { result } = calculate({ spec: { opensInward: true }, rules });
+    const { result } = calculateTestDoor({ spec: { opensInward: true }, rules });
     expect(result.parts.map((part) => part.partName)).toEqual(['Inward sash']);
   });
 
   it('names the part and the position of a formula error', () => {
-    expect(calculate({ rules: [{ lengthExpr: 'W-X' }] }).errors).toMatchObject([
+    expect(calculateTestDoor({ rules: [{ lengthExpr: 'W-X' }] }).errors).toMatchObject([
       { code: 'formula', partName: 'Rail', error: { code: 'unknownName', position: 2 } },
     ]);
   });
 
   it('refuses a count of panes that no project can hold', () => {
-    const { errors } = calculate({ rules: [{ ...GLASS_RULE, countExpr: 'W*W*W*2' }] });
+    const { errors } = calculateTestDoor({ rules: [{ ...GLASS_RULE, countExpr: 'W*W*W*2' }] });
     expect(errors).toEqual([{ code: 'invalidPart', partName: 'Rail' }]);
   });
 
   it('refuses a part whose profile is not in the catalog', () => {
-    expect(calculate({ rules: [{ refId: 'deleted' }] }).errors).toEqual([
+    expect(calculateTestDoor({ rules: [{ refId: 'deleted' }] }).errors).toEqual([
       { code: 'missingPartRecord', partName: 'Rail' },
     ]);
   });
@@ -91,7 +94,10 @@ describe('parts', () => {
 
 describe('ranges', () => {
   it('reports the range error and the part error together', () => {
-    const { errors } = calculate({ spec: { widthMm: 60 }, rules: [{ lengthExpr: '(W-60)/2' }] });
+    const { errors } = calculateTestDoor({
+      spec: { widthMm: 60 },
+      rules: [{ lengthExpr: '(W-60)/2' }],
+    });
     expect(errors).toEqual([
       { code: 'widthOutOfRange', minMm: 200, maxMm: 6000 },
       { code: 'invalidPart', partName: 'Rail' },
@@ -99,12 +105,15 @@ describe('ranges', () => {
   });
 
   it('stops at 6000 mm even when the model allows more', () => {
-    const { errors } = calculate({ spec: { heightMm: 6500 }, model: { minH: 900, maxH: 7000 } });
+    const { errors } = calculateTestDoor({
+      spec: { heightMm: 6500 },
+      model: { minH: 900, maxH: 7000 },
+    });
     expect(errors).toEqual([{ code: 'heightOutOfRange', minMm: 900, maxMm: 6000 }]);
   });
 
   it.each([0, 1000, 1.5])('refuses the quantity %d', (qty) => {
-    expect(calculate({ spec: { qty } }).errors).toEqual([{ code: 'quantityOutOfRange' }]);
+    expect(calculateTestDoor({ spec: { qty } }).errors).toEqual([{ code: 'quantityOutOfRange' }]);
   });
 });
 
@@ -113,7 +122,7 @@ describe('constants', () => {
 
   it('names a missing constant once', () => {
     const rules = [{ lengthExpr: 'W-gapMm' }, { partName: 'Jamb', lengthExpr: 'H-GAPMM' }];
-    expect(calculate({ system, rules }).errors).toEqual([
+    expect(calculateTestDoor({ system, rules }).errors).toEqual([
       { code: 'missingConstant', name: 'gapMm', label: 'Sash gap' },
     ]);
   });
@@ -121,34 +130,43 @@ describe('constants', () => {
   it('needs no constant of an omitted part', () => {
     const model = { variables: [{ name: 'sashMm', label: '', expr: 'W-gapMm' }] };
     const rules = [{}, { lengthExpr: 'sashMm', countExpr: 'P-1' }];
-    expect(calculate({ system, model, rules }).errors).toEqual([]);
+    expect(calculateTestDoor({ system, model, rules }).errors).toEqual([]);
   });
 });
 
 describe('parameters', () => {
   it('takes the default when the door sets no value', () => {
-    expect(calculate({ model: TRANSOM_MODEL }).result.elevation.transomSplitMm).toBe(1600);
+    expect(calculateTestDoor({ model: TRANSOM_MODEL }).result.elevation.transomSplitMm).toBe(1600);
   });
 
   it('takes the value that the door sets, whatever its case', () => {
-    const { result } = calculate({ model: TRANSOM_MODEL, spec: { parameters: { h1: 1500 } } });
+    const { result } = calculateTestDoor({
+      model: TRANSOM_MODEL,
+      spec: { parameters: { h1: 1500 } },
+    });
     expect(result.elevation.transomSplitMm).toBe(1500);
   });
 
   it('refuses a value outside its range', () => {
-    const { errors } = calculate({ model: TRANSOM_MODEL, spec: { parameters: { H1: 400 } } });
+    const { errors } = calculateTestDoor({
+      model: TRANSOM_MODEL,
+      spec: { parameters: { H1: 400 } },
+    });
     expect(errors).toMatchObject([{ code: 'parameterOutOfRange', name: 'H1', minMm: 500 }]);
   });
 
   it('refuses a transom split above the frame', () => {
-    const { errors } = calculate({ model: TRANSOM_MODEL, spec: { parameters: { H1: 2500 } } });
+    const { errors } = calculateTestDoor({
+      model: TRANSOM_MODEL,
+      spec: { parameters: { H1: 2500 } },
+    });
     expect(errors).toEqual([{ code: 'invalidLayout' }]);
   });
 });
 
 describe('glass and accessories', () => {
   it("gives each pane the door's glass unless its rule fixes another", () => {
-    const { result } = calculate({
+    const { result } = calculateTestDoor({
       spec: { glassTypeId: 'glass-1' },
       rules: [GLASS_RULE, { ...GLASS_RULE, refId: 'glass-2' }],
       records: { glassTypes: [buildGlassType(), buildGlassType({ id: 'glass-2' })] },
@@ -160,7 +178,7 @@ describe('glass and accessories', () => {
   });
 
   it("adds the model's accessories to the set's, with fractional quantities", () => {
-    const { result } = calculate({
+    const { result } = calculateTestDoor({
       spec: { accessorySetId: 'accessory-set-1' },
       rules: [{ kind: 'accessory', refId: 'gasket', countExpr: 'W*H/1000000' }],
       records: {
@@ -174,12 +192,12 @@ describe('glass and accessories', () => {
   });
 
   it("leaves out the model's default set when the door has none", () => {
-    const { result } = calculate({ model: { defaultAccessorySetId: 'accessory-set-1' } });
+    const { result } = calculateTestDoor({ model: { defaultAccessorySetId: 'accessory-set-1' } });
     expect(result.accessories).toEqual([]);
   });
 
   it('refuses a color that the system does not have', () => {
-    expect(calculate({ spec: { color: 'Gold' } }).errors).toEqual([
+    expect(calculateTestDoor({ spec: { color: 'Gold' } }).errors).toEqual([
       { code: 'unknownColor', color: 'Gold' },
     ]);
   });

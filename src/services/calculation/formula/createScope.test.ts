@@ -1,6 +1,6 @@
 import { catchFormulaError, createScope, evaluateFormula } from '.';
 
-function evaluate(expression, definitions) {
+function evaluateInScope(expression, definitions) {
   return catchFormulaError(() => evaluateFormula(expression, createScope(definitions)).valueOf());
 }
 
@@ -9,11 +9,11 @@ it('resolves a variable that refers to a later one', () => {
     { name: 'glassMm', expr: 'sashMm - 142' },
     { name: 'sashMm', expr: '858' },
   ];
-  expect(evaluate('GLASSMM', definitions)).toBe(716);
+  expect(evaluateInScope('GLASSMM', definitions)).toBe(716);
 });
 
 it('rounds a variable before another formula uses it', () => {
-  expect(evaluate('halfMm * 2', [{ name: 'halfMm', expr: '1203 / 2' }])).toBe(1204);
+  expect(evaluateInScope('halfMm * 2', [{ name: 'halfMm', expr: '1203 / 2' }])).toBe(1204);
 });
 
 it('reports a cycle in the variable that closes it', () => {
@@ -21,18 +21,22 @@ it('reports a cycle in the variable that closes it', () => {
     { name: 'a', expr: 'b + 1' },
     { name: 'b', expr: '2 * a' },
   ];
-  expect(evaluate('a', definitions)).toMatchObject({ code: 'cycle', sourceName: 'b', position: 4 });
+  expect(evaluateInScope('a', definitions)).toMatchObject({
+    code: 'cycle',
+    sourceName: 'b',
+    position: 4,
+  });
 });
 
 it('names a missing constant and does not take it as 0', () => {
-  expect(evaluate('100 - gapMm', [{ name: 'gapMm', value: null }])).toMatchObject({
+  expect(evaluateInScope('100 - gapMm', [{ name: 'gapMm', value: null }])).toMatchObject({
     code: 'missingConstant',
     text: 'gapMm',
   });
 });
 
 it('does not evaluate a variable that no formula uses', () => {
-  expect(evaluate('5', [{ name: 'broken', expr: '1 / 0' }])).toBe(5);
+  expect(evaluateInScope('5', [{ name: 'broken', expr: '1 / 0' }])).toBe(5);
 });
 
 it('rejects a chain of variables deeper than the nesting limit', () => {
@@ -40,5 +44,5 @@ it('rejects a chain of variables deeper than the nesting limit', () => {
     name: `v${index}`,
     expr: index === 199 ? '1' : `v${index + 1}`,
   }));
-  expect(evaluate('v0', definitions)).toMatchObject({ code: 'tooDeep' });
+  expect(evaluateInScope('v0', definitions)).toMatchObject({ code: 'tooDeep' });
 });

@@ -81,7 +81,7 @@ describe('errors', () => {
 });
 
 describe('limits', () => {
-  const nest = (depth) => `${'('.repeat(depth)}7${')'.repeat(depth)}`;
+  const nestParentheses = (depth) => `${'('.repeat(depth)}7${')'.repeat(depth)}`;
 
   it('accepts 500 characters', () => {
     expect(evaluateLengthMm(`${'1+'.repeat(249)}10`, {})).toBe(259);
@@ -92,10 +92,10 @@ describe('limits', () => {
   });
 
   it('accepts 32 nesting levels', () => {
-    expect(evaluateLengthMm(nest(32), {})).toBe(7);
+    expect(evaluateLengthMm(nestParentheses(32), {})).toBe(7);
   });
 
   it('rejects 33 nesting levels', () => {
-    expect(getError(nest(33))).toMatchObject({ code: 'tooDeep' });
+    expect(getError(nestParentheses(33))).toMatchObject({ code: 'tooDeep' });
   });
 });

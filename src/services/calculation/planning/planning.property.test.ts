@@ -51,9 +51,9 @@ function applyStep(source, step) {
     case 'deleteDoor':
       return { ...source, doors: otherDoors };
     case 'renameDoor': {
-      const rename = (door) =>
+      const relabelDoor = (door) =>
         door.id === step.label ? { ...door, label: `Z${door.label}` } : door;
-      return { ...source, doors: source.doors.map(rename) };
+      return { ...source, doors: source.doors.map(relabelDoor) };
     }
     case 'setKerf':
       return { ...source, workshop: buildWorkshop({ kerfMm: step.kerfMm }) };
@@ -73,23 +73,23 @@ async function applySteps(steps, source = buildPlanningSource({ doors: [] })) {
 /** Required minus cut, planned and flagged pieces, by color, door and length. Zeros are left out. */
 function findImbalances(source) {
   const balances = new Map();
-  const add = (color, { doorId, lengthMm }, count) => {
+  const addPieces = (color, { doorId, lengthMm }, count) => {
     const key = `${color}/${doorId}/${lengthMm}`;
     balances.set(key, (balances.get(key) ?? 0) + count);
   };
   for (const door of source.doors) {
     for (const part of door.parts)
-      add(door.color, { ...part, doorId: door.id }, part.count * door.qty);
+      addPieces(door.color, { ...part, doorId: door.id }, part.count * door.qty);
   }
   for (const { color, ...plan } of getProfilePlans(source)) {
     for (const { pieces, bars } of plan.barGroups) {
-      for (const piece of pieces) add(color, piece, -bars.length);
+      for (const piece of pieces) addPieces(color, piece, -bars.length);
     }
-    for (const piece of plan.oversizePieces) add(color, piece, -piece.pieceCount);
-    for (const piece of plan.surplusPieces) add(color, piece, piece.pieceCount);
+    for (const piece of plan.oversizePieces) addPieces(color, piece, -piece.pieceCount);
+    for (const piece of plan.surplusPieces) addPieces(color, piece, piece.pieceCount);
     for (const piece of plan.reassignedPieces) {
-      add(color, piece, piece.pieceCount);
-      add(color, piece.target, -piece.pieceCount);
+      addPieces(color, piece, piece.pieceCount);
+      addPieces(color, piece.target, -piece.pieceCount);
     }
   }
   return [...balances].filter(([, balance]) => balance !== 0);
