@@ -17,7 +17,7 @@ export interface DocumentFile {
   isLogoMissing: boolean;
 }
 
-export interface DocumentFileCreator {
+interface DocumentFileCreator {
   /** Null unless a file is being created. */
   step: ExportStep | null;
   /** Needs a connection only for a logo that is not yet cached. */

@@ -8,7 +8,7 @@ import { useServices } from './useServices';
 type UnstampedDoor = Omit<DoorInput, 'computedAt'>;
 
 /** Each resolves once the change is stored on the device. */
-export interface DoorActions {
+interface DoorActions {
   saveDoor: (door: UnstampedDoor, baseRevision: number | null) => Promise<void>;
   /** Stores new results without touching the doors' inputs. */
   saveRecalculatedDoors: (projectId: string, doors: readonly UnstampedDoor[]) => Promise<void>;

@@ -8,7 +8,7 @@ import {
 import { useCatalog } from './useCatalog';
 import { type CuttingPlansView, useCuttingPlans } from './useCuttingPlans';
 
-export interface MaterialsView extends CuttingPlansView {
+interface MaterialsView extends CuttingPlansView {
   /** Null unless the status is `ready`. */
   materials: Materials | null;
   /** The cost of all whole bars at today's prices. Also null while a price is missing. */

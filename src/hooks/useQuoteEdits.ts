@@ -2,13 +2,13 @@ import type { Door, PriceOverride, Project, ProjectInput } from '../services/api
 import { useEdits } from './useEdits';
 import { useServices } from './useServices';
 
-export type QuoteTerms = Pick<ProjectInput, 'marginPct' | 'vatOn' | 'discount' | 'extraCharges'>;
+type QuoteTerms = Pick<ProjectInput, 'marginPct' | 'vatOn' | 'discount' | 'extraCharges'>;
 
 /**
  * Each edit changes its own fields on the record as it is now. `baseRevision` is the record's
  * revision when the form opened.
  */
-export interface QuoteEdits {
+interface QuoteEdits {
   saveTerms: (project: Project, terms: Partial<QuoteTerms>, baseRevision: number) => Promise<void>;
   /** Keeps each door's stored result, so a new price never changes a cut length. */
   savePriceOverride: (

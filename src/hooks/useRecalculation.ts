@@ -9,7 +9,7 @@ import { useProjectContents } from './useProjectContents';
 import { useStaleDoors } from './useStaleDoors';
 import { useWorkshop } from './useWorkshop';
 
-export type RecalculationPreview = Recalculation<Door> & { staleDoors: StaleDoor<Door>[] };
+type RecalculationPreview = Recalculation<Door> & { staleDoors: StaleDoor<Door>[] };
 
 /** Previews Recalculate. Only a preview with `isCurrent` may be saved. */
 export function useRecalculation(

@@ -6,9 +6,9 @@ import type { SessionActions } from '../services/sync/runtime';
 import { useAppSelector, useRuntime } from './StoreProvider';
 
 /** `loading` lasts until the first pull brings the workshop. */
-export type SessionStatus = 'restoring' | 'signedOut' | 'noWorkshop' | 'loading' | 'ready';
+type SessionStatus = 'restoring' | 'signedOut' | 'noWorkshop' | 'loading' | 'ready';
 
-export interface SessionView {
+interface SessionView {
   status: SessionStatus;
   account: Account | null;
   endReason: Session['endReason'];

@@ -5,7 +5,7 @@ import type { Connection } from '../services/store/connectionSlice';
 import { selectStalledMutation } from '../services/store/selectors';
 import { useAppSelector, useRuntime } from './StoreProvider';
 
-export interface SyncStatus extends Omit<Connection, 'stalledMutationId'> {
+interface SyncStatus extends Omit<Connection, 'stalledMutationId'> {
   pendingCount: number;
   /** Stalled, rejected, conflicting and unreadable edits. */
   problemCount: number;

@@ -132,31 +132,32 @@ export function CatalogScreen(): ReactElement {
       >
         {isEmpty ? renderEmptyState() : renderList()}
       </Screen>
-      <ActionSheet
-        visible={isAddMenuOpen}
-        title={t('catalog.add.systems')}
-        onClose={() => setIsAddMenuOpen(false)}
-        actions={[
-          {
-            label: t('catalog.addFromLibrary'),
-            description: t('catalog.addFromLibraryHint'),
-            icon: LibraryBig,
-            onPress: () => router.navigate('/library'),
-          },
-          {
-            label: t('catalog.importFile'),
-            description: t('catalog.importFileHint'),
-            icon: FileInput,
-            onPress: () => router.navigate('/library/import'),
-          },
-          {
-            label: t('catalog.createSystem'),
-            description: t('catalog.createSystemHint'),
-            icon: PencilRuler,
-            onPress: addSystem,
-          },
-        ]}
-      />
+      {isAddMenuOpen && (
+        <ActionSheet
+          title={t('catalog.add.systems')}
+          onClose={() => setIsAddMenuOpen(false)}
+          actions={[
+            {
+              label: t('catalog.addFromLibrary'),
+              description: t('catalog.addFromLibraryHint'),
+              icon: LibraryBig,
+              onPress: () => router.navigate('/library'),
+            },
+            {
+              label: t('catalog.importFile'),
+              description: t('catalog.importFileHint'),
+              icon: FileInput,
+              onPress: () => router.navigate('/library/import'),
+            },
+            {
+              label: t('catalog.createSystem'),
+              description: t('catalog.createSystemHint'),
+              icon: PencilRuler,
+              onPress: addSystem,
+            },
+          ]}
+        />
+      )}
       {draft && <DraftSheet draft={draft} onClose={() => setDraft(null)} />}
     </>
   );

@@ -11,7 +11,7 @@ import type { CatalogKind, RecordByKind } from '../../services/api/kinds';
 import { useConfirm, useToast, type MenuAction } from '../ui';
 
 /** A catalog item that can be deleted and, if it has an active state, deactivated. */
-export interface LifecycleItem {
+interface LifecycleItem {
   name: string;
   activation?: { isActive: boolean; setIsActive: (isActive: boolean) => Promise<void> };
   /** Names what goes with the item. */

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,6 @@ import { StaleLengthsBanner } from './StaleLengthsBanner';
 
 function ProjectCuttingPlan({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const toast = useToast();
   const params = useLocalSearchParams<{ plan?: string }>();
   const projectId = project.id;

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,6 @@ const EXAMPLE_BAR: Bar = {
 
 export function NoDoorsState({ projectId, title, message }: NoDoorsStateProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <EmptyState
       illustration={<BarDiagram bar={EXAMPLE_BAR} width={ILLUSTRATION_WIDTH} />}

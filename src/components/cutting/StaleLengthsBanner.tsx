@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,7 +9,6 @@ import { Banner, spacing } from '../ui';
 /** Warns against cutting or ordering to sizes that the formulas no longer give. It does not scroll. */
 export function StaleLengthsBanner({ projectId }: { projectId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const router = useRouter();
   const count = useStaleDoors(projectId)?.filter((door) => door.hasStaleLengths).length ?? 0;
   if (count === 0) return null;
   return (

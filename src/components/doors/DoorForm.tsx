@@ -170,7 +170,10 @@ export function DoorForm(props: DoorFormProps): ReactElement {
     >
       {!isCompact && (
         <FormNotices
-          {...{ state, door, preview, isDeleted }}
+          state={state}
+          door={door}
+          preview={preview}
+          isDeleted={isDeleted}
           onUseCurrentLengths={() => setPrefersCurrentLengths(true)}
         />
       )}
@@ -180,7 +183,10 @@ export function DoorForm(props: DoorFormProps): ReactElement {
         height={windowHeight * (isCompact ? COMPACT_DRAWING_HEIGHT_RATIO : DRAWING_HEIGHT_RATIO)}
       />
       <SizeFields
-        {...{ form, values, preview, isCompact }}
+        form={form}
+        values={values}
+        preview={preview}
+        isCompact={isCompact}
         model={records.model}
         shownErrors={isTyping ? 'none' : typedErrors}
         onFocusChange={setIsSizeFocused}
@@ -196,19 +202,34 @@ export function DoorForm(props: DoorFormProps): ReactElement {
             max={MAX_DOOR_QUANTITY}
             style={styles.stepper}
           />
-          <OptionsButton {...{ values, modelOptions }} onPress={() => setSheet('options')} />
+          <OptionsButton
+            values={values}
+            modelOptions={modelOptions}
+            onPress={() => setSheet('options')}
+          />
         </Row>
       )}
-      <PreviewSection {...{ preview, isCompact }} model={records.model} showsErrors={!isTyping} />
+      <PreviewSection
+        preview={preview}
+        isCompact={isCompact}
+        model={records.model}
+        showsErrors={!isTyping}
+      />
       {sheet === 'identity' && <IdentitySheet state={state} onClose={closeSheet} />}
       {sheet === 'options' && (
-        <OptionsSheet {...{ state, modelOptions, preview }} onClose={closeSheet} />
+        <OptionsSheet
+          state={state}
+          modelOptions={modelOptions}
+          preview={preview}
+          onClose={closeSheet}
+        />
       )}
       {sheet === 'sizeChanges' && door && result && (
         <SizeChangeSheet
           savedResult={door}
           newResult={result}
-          {...{ keptResult, isInProduction }}
+          keptResult={keptResult}
+          isInProduction={isInProduction}
           onSave={(chosenResult) => {
             closeSheet();
             return saveDoor(chosenResult);

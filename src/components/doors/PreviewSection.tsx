@@ -25,8 +25,10 @@ function SizeHint({ model }: { model: DoorModelInput }): ReactElement {
           <Text>{t('doors.form.enterSizes')}</Text>
           <Text variant="caption" color="textMuted">
             {t('doors.form.sizeRanges', {
-              ...{ minW: width.minMm, maxW: width.maxMm },
-              ...{ minH: height.minMm, maxH: height.maxMm },
+              minW: width.minMm,
+              maxW: width.maxMm,
+              minH: height.minMm,
+              maxH: height.maxMm,
             })}
           </Text>
         </Column>

@@ -70,7 +70,13 @@ export function useDoorForm(input: DoorFormInput): DoorFormState {
   const [storedDraft, storeDraft] = useStoredValue(draftKey, doorDraftSchema);
   const [{ draft, isRestored }, setOpened] = useState(() =>
     openDraft({
-      ...{ storedDraft, door, doors, catalog, lastChoices, language, createId },
+      storedDraft,
+      door,
+      doors,
+      catalog,
+      lastChoices,
+      language,
+      createId,
       records: initialRecords,
     }),
   );
@@ -119,7 +125,12 @@ export function useDoorForm(input: DoorFormInput): DoorFormState {
   const { allowLeave } = useUnsavedChangesGuard(isDirty, closeDraft);
 
   return {
-    ...{ form, values, records, draft, otherDoors, isRestored },
+    form,
+    values,
+    records,
+    draft,
+    otherDoors,
+    isRestored,
     changeModel(modelId) {
       const newRecords = findModelRecords(catalog, modelId);
       if (!newRecords) return;

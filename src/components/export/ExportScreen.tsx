@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,6 @@ const LANGUAGES = ['vi', 'en'] as const;
 
 function ProjectExport({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const { document } = useLocalSearchParams<{ document?: string }>();
   const [kind, setKind] = useState<DocumentKind>(
     DOCUMENT_KINDS.find((item) => item === document) ?? 'full',

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,6 @@ import { MaterialsList } from './MaterialsList';
 
 function ProjectMaterials({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const projectId = project.id;
   const view = useMaterials(projectId);
 

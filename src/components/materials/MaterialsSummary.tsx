@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +21,6 @@ export function MaterialsSummary({
 }: MaterialsSummaryProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const router = useRouter();
   const costLabel = t('materials.summary.purchaseCost');
   const { barCount, barWeightKg, glassAreaMm2 } = materials.totals;
   return (

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,6 @@ interface ProfileMaterialRowProps {
 export function ProfileMaterialRow({ projectId, material }: ProfileMaterialRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const router = useRouter();
   const cost = calculatePurchaseCost(material, useCatalog());
   const { profile, weightKg, barCount, cutBarCount } = material;
   const stockText = joinDetails([

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,6 @@ export function MissingPricesNotice({
   missingPrices,
 }: MissingPricesNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const router = useRouter();
   const catalog = useCatalog();
   const listedPrices = missingPrices.filter((item) => isMissingFromCatalog(item, catalog));
   if (listedPrices.length === 0) return null;

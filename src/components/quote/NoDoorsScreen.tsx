@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,6 @@ export function NoDoorsScreen({
   project: Project;
 }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <Screen title={title} subtitle={project.name}>
       <EmptyState

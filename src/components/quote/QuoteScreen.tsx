@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,7 +21,6 @@ import { TotalsCard } from './TotalsCard';
 
 function ProjectQuote({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const syncNow = useSyncNow();
   // Keeps an open sheet mounted while a colleague's change is being priced.
   const prices = useLastDefined(useProjectPricing(project.id) ?? undefined);

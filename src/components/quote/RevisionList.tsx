@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,6 @@ import { useFormatAmount } from './useFormatAmount';
 /** A project's exported quotes, newest first. */
 export function RevisionList({ projectId }: { projectId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const router = useRouter();
   const formatAmount = useFormatAmount();
   const revisions = [...useProjectContents(projectId).quoteRevisions].sort(
     (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),

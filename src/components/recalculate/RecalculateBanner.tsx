@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useCatalog } from '../../hooks/useCatalog';
 import { useStaleSummary } from '../../hooks/useStaleDoors';
@@ -14,7 +13,6 @@ import { summarizeChanges } from './describeChanges';
 
 interface RecalculateBannerProps {
   projectId: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 function StaleBanner(props: RecalculateBannerProps & { message: string }): ReactElement {
@@ -28,7 +26,6 @@ function StaleBanner(props: RecalculateBannerProps & { message: string }): React
         label: t('recalculate.action'),
         onPress: () => router.navigate(`/projects/${props.projectId}/recalculate`),
       }}
-      style={props.style}
     />
   );
 }

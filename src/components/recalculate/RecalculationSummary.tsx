@@ -50,9 +50,15 @@ interface RecalculationSummaryProps {
   invalidDoorCount: number;
 }
 
-export function RecalculationSummary(props: RecalculationSummaryProps): ReactElement {
-  const { oldTotal, newTotal, includesVat, profitDecrease, changes } = props;
-  const { resizedDoorCount, invalidDoorCount } = props;
+export function RecalculationSummary({
+  oldTotal,
+  newTotal,
+  includesVat,
+  profitDecrease,
+  changes,
+  resizedDoorCount,
+  invalidDoorCount,
+}: RecalculationSummaryProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const formatTotal = (total: number | null): string =>

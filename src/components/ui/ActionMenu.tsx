@@ -29,7 +29,7 @@ export function ActionSheet({
   actions,
   onClose,
   ...sheetProps
-}: ActionMenuProps & { visible?: boolean; onClose: () => void }): ReactElement {
+}: ActionMenuProps & { onClose: () => void }): ReactElement {
   return (
     <Sheet {...sheetProps} onClose={onClose}>
       <RowGroup>

@@ -7,28 +7,15 @@ import { Touchable } from './Touchable';
 interface CardProps {
   children: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({
-  children,
-  onPress,
-  onLongPress,
-  accessibilityLabel,
-  style,
-}: CardProps): ReactElement {
+export function Card({ children, onPress, style }: CardProps): ReactElement {
   const styles = useStyles();
   const cardStyle = [styles.card, styles.padded, style];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      onPress={onPress}
-      onLongPress={onLongPress}
-      style={cardStyle}
-    >
+    <Touchable onPress={onPress} style={cardStyle}>
       {children}
     </Touchable>
   );

@@ -8,11 +8,7 @@ import { radius } from './theme';
 import { useUiController } from './uiContext';
 
 /** The floating main action of a tab. Pass it as the `fab` of a `Screen`. */
-export function Fab({
-  label,
-  onPress,
-  icon = Plus,
-}: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>): ReactElement {
+export function Fab({ label, onPress }: Pick<ButtonProps, 'label' | 'onPress'>): ReactElement {
   const { setIsFabVisible } = useUiController();
   useFocusEffect(
     useCallback(() => {
@@ -20,7 +16,7 @@ export function Fab({
       return () => setIsFabVisible(false);
     }, [setIsFabVisible]),
   );
-  return <Button label={label} icon={icon} onPress={onPress} style={styles.fab} />;
+  return <Button label={label} icon={Plus} onPress={onPress} style={styles.fab} />;
 }
 
 const styles = StyleSheet.create({

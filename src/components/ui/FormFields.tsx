@@ -15,7 +15,7 @@ import { TextField, type TextFieldProps } from './TextField';
 import { useAsyncPress, type PressHandler } from './useAsyncPress';
 import { useFieldErrorText } from './useFieldErrorText';
 
-export interface FieldBinding<
+interface FieldBinding<
   Values extends FieldValues,
   Output,
   Name extends FieldPath<Values> = FieldPath<Values>,

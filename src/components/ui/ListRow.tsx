@@ -8,7 +8,7 @@ import { spacing, useTheme, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 import { useAsyncPress, type PressHandler } from './useAsyncPress';
 
-export interface ListRowProps {
+interface ListRowProps {
   title: ReactNode;
   subtitle?: ReactNode;
   /** The row's number, right-aligned in bold tabular figures. */
@@ -23,9 +23,7 @@ export interface ListRowProps {
   action?: ReactNode;
   hasChevron?: boolean;
   onPress?: PressHandler;
-  onLongPress?: () => void;
   disabled?: boolean;
-  accessibilityLabel?: string;
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
@@ -67,13 +65,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   return (
     <View style={styles.row}>
       {props.onPress ? (
-        <Touchable
-          aria-label={props.accessibilityLabel}
-          disabled={props.disabled}
-          onPress={handlePress}
-          onLongPress={props.onLongPress}
-          style={contentStyle}
-        >
+        <Touchable disabled={props.disabled} onPress={handlePress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (

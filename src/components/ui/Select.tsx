@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { matchesQuery } from '../../utils';
 import { RowGroup } from './Card';
@@ -109,23 +109,17 @@ export function OptionSheet<Value>({
 }
 
 export interface SelectProps<Value> extends ChoiceProps<Value> {
-  placeholder?: string;
   emptyMessage?: string;
   error?: string;
   hint?: string;
   /** Puts the label and the value on one line, as in a filter. */
   isInline?: boolean;
-  disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Select<Value>({
-  placeholder,
   error,
   hint,
   isInline = false,
-  disabled,
-  style,
   ...choiceProps
 }: SelectProps<Value>): ReactElement {
   const { t } = useTranslation();
@@ -133,12 +127,11 @@ export function Select<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const { label, options, value } = choiceProps;
   const selectedOption = options.find((option) => option.value === value);
-  const valueText = selectedOption?.label ?? placeholder ?? t('common.choose');
+  const valueText = selectedOption?.label ?? t('common.choose');
   return (
-    <View style={style}>
+    <View>
       <Touchable
         aria-label={`${label}: ${valueText}`}
-        disabled={disabled}
         onPress={() => setIsOpen(true)}
         style={[fieldStyles.frame, error ? fieldStyles.invalid : null]}
       >

@@ -14,8 +14,6 @@ import { spacing } from './theme';
 import { useConfirmDiscard } from './useUnsavedChangesGuard';
 
 interface SheetProps {
-  /** Defaults to true, for sheets that are mounted only while open. */
-  visible?: boolean;
   onClose: () => void;
   title: string;
   subtitle?: string;
@@ -30,9 +28,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet. Its children cannot read the route's or a form's React context. */
+/** A bottom sheet, mounted while it is open. Its children cannot read the route's or a form's React context. */
 export function Sheet({
-  visible = true,
   onClose,
   title,
   subtitle,
@@ -41,11 +38,10 @@ export function Sheet({
   toolbar,
   footer,
   children,
-}: SheetProps): ReactElement | null {
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
   const { bottom: bottomInset } = useSafeAreaInsets();
-  if (!visible) return null;
 
   async function requestClose(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) onClose();

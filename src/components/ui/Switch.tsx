@@ -8,12 +8,11 @@ import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from './theme';
 import { Touchable } from './Touchable';
 import { useAsyncPress } from './useAsyncPress';
 
-export interface ToggleProps {
+interface ToggleProps {
   label: string;
   description?: string;
   value: boolean;
   onChange: (value: boolean) => unknown;
-  disabled?: boolean;
 }
 
 function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
@@ -43,12 +42,7 @@ function ToggleTexts({
 }
 
 /** A bare switch. `label` is read by screen readers only. */
-export function Switch({
-  label,
-  value,
-  onChange,
-  disabled,
-}: Omit<ToggleProps, 'description'>): ReactElement {
+export function Switch({ label, value, onChange }: Omit<ToggleProps, 'description'>): ReactElement {
   const styles = useStyles();
   const { handlePress } = useAsyncPress(() => onChange(!value));
   return (
@@ -56,7 +50,6 @@ export function Switch({
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={handlePress}
       style={styles.target}
     >
@@ -66,13 +59,7 @@ export function Switch({
 }
 
 /** A labelled switch that fills a row of a `RowGroup`. */
-export function SwitchRow({
-  label,
-  description,
-  value,
-  onChange,
-  disabled,
-}: ToggleProps): ReactElement {
+export function SwitchRow({ label, description, value, onChange }: ToggleProps): ReactElement {
   const styles = useStyles();
   const { handlePress } = useAsyncPress(() => onChange(!value));
   return (
@@ -80,7 +67,6 @@ export function SwitchRow({
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={handlePress}
       style={styles.row}
     >
@@ -90,13 +76,7 @@ export function SwitchRow({
   );
 }
 
-export function Checkbox({
-  label,
-  description,
-  value,
-  onChange,
-  disabled,
-}: ToggleProps): ReactElement {
+export function Checkbox({ label, description, value, onChange }: ToggleProps): ReactElement {
   const styles = useStyles();
   const { handlePress } = useAsyncPress(() => onChange(!value));
   return (
@@ -104,7 +84,6 @@ export function Checkbox({
       role="checkbox"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={handlePress}
       style={styles.row}
     >

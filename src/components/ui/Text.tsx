@@ -10,7 +10,7 @@ import {
   type TextVariant,
 } from './theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;

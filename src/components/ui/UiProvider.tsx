@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from './ConfirmDialog';
 import { PortalHost } from './Portal';
@@ -19,7 +18,6 @@ interface UiProviderProps {
 
 /** Hosts sheets, dialogs and toasts. Mount it inside every provider that a sheet's content needs. */
 export function UiProvider({ getErrorMessage, children }: UiProviderProps): ReactElement {
-  const { t } = useTranslation();
   const [toast, setToast] = useState<{ id: number; options: ToastOptions } | null>(null);
   const [confirmRequests, setConfirmRequests] = useState<ConfirmRequest[]>([]);
   const [isFabVisible, setIsFabVisible] = useState(false);
@@ -34,12 +32,7 @@ export function UiProvider({ getErrorMessage, children }: UiProviderProps): Reac
     return {
       toaster: {
         show: showToast,
-        showError: (error, retry) =>
-          showToast({
-            message: getErrorMessage(error),
-            tone: 'danger',
-            action: retry && { label: t('common.retry'), onPress: retry },
-          }),
+        showError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
       },
       confirm: (options) =>
         new Promise((resolve) =>
@@ -47,7 +40,7 @@ export function UiProvider({ getErrorMessage, children }: UiProviderProps): Reac
         ),
       setIsFabVisible,
     };
-  }, [getErrorMessage, t]);
+  }, [getErrorMessage]);
 
   const [confirmRequest] = confirmRequests;
 

@@ -49,7 +49,7 @@ const darkColors: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.64)',
 };
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
   /** Fills that tell doors apart on a bar. `colors.text` is legible on each. */

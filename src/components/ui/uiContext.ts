@@ -6,10 +6,10 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => unknown };
 }
 
-export interface Toaster {
+interface Toaster {
   show: (options: ToastOptions) => void;
-  /** Shows the translated message of `error`, with a Retry action if `retry` is given. */
-  showError: (error: unknown, retry?: () => unknown) => void;
+  /** Shows the translated message of `error`. */
+  showError: (error: unknown) => void;
 }
 
 export interface ConfirmOptions {

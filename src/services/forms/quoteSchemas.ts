@@ -13,7 +13,7 @@ export const extraChargeSchema = z.object({
 });
 
 /** Each mode has its own field, so that switching modes keeps what was typed. */
-export type DiscountValues = { mode: Discount['mode'] } & Record<Discount['mode'], string>;
+type DiscountValues = { mode: Discount['mode'] } & Record<Discount['mode'], string>;
 
 /** `listedAmount` is null while a price is missing; any amount is then accepted. */
 export function createDiscountSchema(
