@@ -27,7 +27,7 @@ import { useServerSubmit } from './useServerSubmit';
 const signInSchema = z.object({ email: createEmailSchema(), password: currentPasswordSchema });
 const signUpSchema = signInSchema.extend({ password: newPasswordSchema });
 /** The height that the text, the fields and the button need; the drawing takes the rest. */
-const FORM_HEIGHT = 580;
+const FORM_HEIGHT = 540;
 const MIN_DRAWING_HEIGHT = 100;
 const MAX_DRAWING_HEIGHT = 250;
 

@@ -76,11 +76,8 @@ export const PaneSection = memo(function PaneSection({ result }: ResultProps): R
             return (
               <ContentRow
                 key={index}
-                name={pane.partName}
-                caption={joinDetails([
-                  glassType ? getGlassLabel(glassType) : t('doors.options.noGlass'),
-                  formatArea([pane]),
-                ])}
+                name={joinDetails([pane.partName, formatArea([pane])])}
+                caption={glassType ? getGlassLabel(glassType) : t('doors.options.noGlass')}
                 size={formatSize(pane)}
                 count={pane.count}
               />

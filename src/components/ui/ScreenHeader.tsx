@@ -45,7 +45,7 @@ export function ScreenHeader({
           onPress={onBack ?? goBack}
         />
       )}
-      <Column gap="none" fill style={styles.titles}>
+      <Column gap="none" fill style={[styles.titles, !actions && styles.titlesPadding]}>
         <Text role="heading" variant={isTab ? 'display' : 'heading'} numberOfLines={2}>
           {title}
         </Text>
@@ -64,6 +64,7 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   tabHeader: { minHeight: 64, paddingLeft: spacing.lg },
-  titles: { paddingRight: spacing.md, paddingVertical: spacing.xs },
+  titles: { paddingVertical: spacing.xs },
+  titlesPadding: { paddingRight: spacing.md },
   textAction: { paddingRight: spacing.md },
 });

@@ -54,7 +54,7 @@ export function Sheet({
       onRequestClose={() => void requestClose()}
     >
       <Row style={styles.header}>
-        <Column gap="none" fill>
+        <Column gap="none" fill style={styles.titles}>
           <Text role="heading" variant="heading" numberOfLines={2}>
             {title}
           </Text>
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
+  titles: { paddingVertical: spacing.xs },
   toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
