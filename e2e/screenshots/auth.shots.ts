@@ -15,11 +15,11 @@ test('sign-in and workshop setup', async ({ page, t, capture }) => {
   await page.getByRole('radio', { name: t('auth.createAccount') }).click();
   await capture('sign-up');
   await page.getByRole('button', { name: t('auth.createAccount') }).click();
-  await page.getByLabel(t('auth.setup.name')).waitFor();
+  await page.getByLabel(t('settings.details.name')).waitFor();
   await capture('workshop-create');
 
   await page.getByRole('radio', { name: t('auth.setup.join') }).click();
-  await page.getByLabel(t('auth.setup.inviteCode')).fill('ABCD2345');
+  await page.getByLabel(t('account.team.inviteCode')).fill('ABCD2345');
   await page.getByRole('button', { name: t('auth.setup.join') }).click();
   await expect(page.getByText(t('errors.invalid_invite_code'))).toBeVisible();
   await capture('workshop-join-error');

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Door, Project, ProjectStatus } from '../services/api/records';
-import { MAX_NAME_LENGTH } from '../services/limits';
+import { formatCopyName } from '../services/i18n/formatNames';
 import { duplicateProject } from '../services/projects/duplicateProject';
-import { truncateText } from '../utils';
 import { useEdits } from './useEdits';
 import { useServices } from './useServices';
 
@@ -25,10 +24,7 @@ export function useProjectActions(project: Project): ProjectActions {
         { kind: 'projects', record: { ...project, status }, baseRevision: project.revision },
       ]),
     saveDuplicate: async (doors) => {
-      const name = truncateText(
-        t('projects.actions.copyName', { name: project.name }),
-        MAX_NAME_LENGTH,
-      );
+      const name = formatCopyName(project.name, t);
       const copy = duplicateProject({ project, doors, name, createId });
       await saveRecords([
         { kind: 'projects', record: copy.project, baseRevision: null },

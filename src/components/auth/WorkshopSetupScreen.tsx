@@ -76,7 +76,7 @@ export function WorkshopSetupScreen(): ReactElement {
         <FormTextField
           form={joinForm}
           name="inviteCode"
-          label={t('auth.setup.inviteCode')}
+          label={t('account.team.inviteCode')}
           hint={t('auth.setup.inviteCodeHint')}
           size="large"
           {...ASCII_INPUT_PROPS}
@@ -88,7 +88,7 @@ export function WorkshopSetupScreen(): ReactElement {
           <FormTextField
             form={createForm}
             name="name"
-            label={t('auth.setup.name')}
+            label={t('settings.details.name')}
             hint={t('auth.setup.nameHint')}
             next="kerfMm"
           />

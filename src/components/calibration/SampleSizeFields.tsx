@@ -26,7 +26,7 @@ export function SampleSizeFields(props: SampleSizeFieldsProps): ReactElement {
     { name: 'heightMm', label: t('calibration.size.height') },
     ...model.parameters.map(({ name, label }) => ({
       name: `parameters.${name}` as const,
-      label: t('calibration.size.parameter', { name: label || name }),
+      label: t('doors.form.sizeLabel', { name: label || name }),
     })),
   ];
   return (
@@ -49,10 +49,10 @@ export function SampleSizeFields(props: SampleSizeFieldsProps): ReactElement {
         <FormSegmentedControl
           form={form}
           name="opensInward"
-          label={t('calibration.size.direction')}
+          label={t('doors.options.direction')}
           options={[
-            { value: false, label: t('calibration.size.outward') },
-            { value: true, label: t('calibration.size.inward') },
+            { value: false, label: t('doors.options.outward') },
+            { value: true, label: t('doors.options.inward') },
           ]}
         />
       )}

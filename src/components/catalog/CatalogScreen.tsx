@@ -144,8 +144,8 @@ export function CatalogScreen(): ReactElement {
               onPress: () => router.navigate('/library'),
             },
             {
-              label: t('catalog.importFile'),
-              description: t('catalog.importFileHint'),
+              label: t('library.importFile'),
+              description: t('library.importFileDescription'),
               icon: FileInput,
               onPress: () => router.navigate('/library/import'),
             },

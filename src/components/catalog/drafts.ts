@@ -8,8 +8,6 @@ import {
   createGlassType,
   createProfile,
 } from '../../services/catalog/newRecords';
-import { MAX_NAME_LENGTH } from '../../services/limits';
-import { truncateText } from '../../utils';
 import type { CatalogSection, SupplySection } from './catalogSections';
 
 /** What a form opens with. `baseRevision` is null for a new record. */
@@ -69,10 +67,6 @@ export function createSectionDraft(
     default:
       return createSupplyDraft(kind, id, t);
   }
-}
-
-export function getCopyName(name: string, t: TFunction): string {
-  return truncateText(t('catalog.copyName', { name }), MAX_NAME_LENGTH);
 }
 
 export function getDraftTitle(draft: Draft, t: TFunction): string {

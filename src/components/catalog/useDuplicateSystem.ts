@@ -6,8 +6,8 @@ import { useEdits, type RecordEdit } from '../../hooks/useEdits';
 import { useServices } from '../../hooks/useServices';
 import type { ProfileSystemInput } from '../../services/api/records';
 import { duplicateSystem } from '../../services/catalog/duplicate';
+import { formatCopyName } from '../../services/i18n/formatNames';
 import { useToast } from '../ui';
-import { getCopyName } from './drafts';
 
 /** Returns a function that stores a copy of a system and opens it. */
 export function useDuplicateSystem(): (original: ProfileSystemInput) => Promise<void> {
@@ -17,7 +17,7 @@ export function useDuplicateSystem(): (original: ProfileSystemInput) => Promise<
   const { createId } = useServices();
   const { saveRecords } = useEdits();
   return async (original) => {
-    const name = getCopyName(original.name, t);
+    const name = formatCopyName(original.name, t);
     const { system, profiles, models } = duplicateSystem({ ...original, name }, catalog, createId);
     await saveRecords([
       { kind: 'systems', record: system, baseRevision: null },

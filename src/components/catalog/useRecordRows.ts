@@ -9,10 +9,11 @@ import type { RecordByKind } from '../../services/api/kinds';
 import type { Profile } from '../../services/api/records';
 import { listSystemRecords, sortByName } from '../../services/catalog/listing';
 import { calculateAccessorySetPrice, isWeightMissing } from '../../services/catalog/summaries';
+import { formatCopyName } from '../../services/i18n/formatNames';
 import { formatMoney, formatPlainDecimal, joinDetails } from '../../utils';
 import type { CatalogRowData } from './CatalogRow';
 import type { SupplySection } from './catalogSections';
-import { getCopyName, type Draft } from './drafts';
+import { type Draft } from './drafts';
 import { useLifecycleActions } from './useLifecycleActions';
 
 type RowTexts = Pick<CatalogRowData, 'subtitle' | 'value' | 'valueCaption' | 'warning'>;
@@ -39,7 +40,12 @@ export function useRecordRows(openDraft: (draft: Draft) => void): RecordRows {
       const editRecord = (): void =>
         openDraft({ kind, record, baseRevision: record.revision } as Draft);
       const duplicateRecord = (): void => {
-        const copy = { ...record, id: createId(), name: getCopyName(record.name, t), active: true };
+        const copy = {
+          ...record,
+          id: createId(),
+          name: formatCopyName(record.name, t),
+          active: true,
+        };
         openDraft({ kind, record: copy, baseRevision: null } as Draft);
       };
       return {

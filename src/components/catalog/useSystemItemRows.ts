@@ -9,10 +9,11 @@ import { useUpdateSystem } from '../../hooks/useUpdateSystem';
 import type { ProfileSystem, SystemColor, SystemConstant } from '../../services/api/records';
 import { putNamedItem, removeNamedItem } from '../../services/catalog/namedItems';
 import { findModelsUsingConstant } from '../../services/catalog/usage';
+import { formatCopyName } from '../../services/i18n/formatNames';
 import { formatPlainDecimal } from '../../utils';
 import type { MenuAction } from '../ui';
 import type { CatalogRowData } from './CatalogRow';
-import { getCopyName, type Draft } from './drafts';
+import { type Draft } from './drafts';
 import { useLifecycleActions } from './useLifecycleActions';
 
 interface SystemItemRows {
@@ -34,7 +35,7 @@ export function useSystemItemRows(
   function createColorRow(color: SystemColor): CatalogRowData {
     const { name, surchargePct, active } = color;
     const editColor = (): void => openDraft({ kind: 'colors', system, item: color, isNew: false });
-    const copy = { name: getCopyName(name, t), surchargePct, active: true };
+    const copy = { name: formatCopyName(name, t), surchargePct, active: true };
     const putColor = (item: SystemColor): Promise<void> =>
       updateSystem(system.id, ({ colors }) => ({ colors: putNamedItem(colors, item) }));
     return {

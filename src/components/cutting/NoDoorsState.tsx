@@ -42,7 +42,7 @@ export function NoDoorsState({ projectId, title, message }: NoDoorsStateProps): 
       title={title}
       message={message}
       action={{
-        label: t('cutting.empty.action'),
+        label: t('projects.detail.addDoor'),
         icon: Plus,
         onPress: () => router.navigate(`/projects/${projectId}/pick-model`),
       }}

@@ -16,7 +16,7 @@ export function StaleLengthsBanner({ projectId }: { projectId: string }): ReactE
       tone="warning"
       message={t('cutting.staleLengths.message', { count })}
       action={{
-        label: t('cutting.staleLengths.action'),
+        label: t('recalculate.action'),
         onPress: () => router.navigate(`/projects/${projectId}/recalculate`),
       }}
       style={styles.banner}

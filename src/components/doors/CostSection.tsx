@@ -28,7 +28,7 @@ export function CostSection({
       <AmountRow
         key={label}
         label={label}
-        value={value === null ? t('doors.price.missing') : formatMoney(value, language)}
+        value={value === null ? t('projects.priceMissing') : formatMoney(value, language)}
         color={hasWarning ? 'warning' : undefined}
         isTotal={isTotal}
       />

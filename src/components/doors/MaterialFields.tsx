@@ -41,9 +41,10 @@ export function MaterialFields(props: MaterialFieldsProps): ReactElement {
         pricePerM2 === null ? t('catalog.noPrice') : `${formatMoney(pricePerM2, language)}/m²`,
     }),
   );
-  const hardwareOptions = listSelectable(Object.values(accessorySets), values.accessorySetId).map(
-    ({ id, name }) => ({ value: id, label: name }),
-  );
+  const accessorySetOptions = listSelectable(
+    Object.values(accessorySets),
+    values.accessorySetId,
+  ).map(({ id, name }) => ({ value: id, label: name }));
 
   return (
     <>
@@ -68,8 +69,11 @@ export function MaterialFields(props: MaterialFieldsProps): ReactElement {
       <FormSelect
         form={form}
         name="accessorySetId"
-        label={t('doors.options.hardware')}
-        options={[...hardwareOptions, { value: null, label: t('doors.options.noHardware') }]}
+        label={t('doors.options.accessorySet')}
+        options={[
+          ...accessorySetOptions,
+          { value: null, label: t('doors.options.noAccessorySet') },
+        ]}
       />
     </>
   );

@@ -26,7 +26,7 @@ export function ModelFields({ records, onChange }: ModelFieldsProps): ReactEleme
   return (
     <>
       <Select
-        label={t('doors.options.system')}
+        label={t('models.system')}
         options={systems.map(({ id, name }) => ({ value: id, label: name }))}
         value={system.id}
         onChange={(systemId) => onChange(findEquivalentModel(model, listModels(systemId)).id)}

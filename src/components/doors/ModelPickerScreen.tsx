@@ -30,7 +30,7 @@ function EmptyCatalogState({ projectId }: { projectId: string }): ReactElement {
       message={t('doors.picker.emptyMessage')}
       action={{
         icon: LibraryBig,
-        label: t('doors.picker.addFromLibrary'),
+        label: t('catalog.addFromLibrary'),
         onPress: () => openLibrary(projectId),
       }}
       secondaryAction={{
@@ -94,7 +94,7 @@ function ModelPicker({ projectId, lastModelId, importedSystemId }: ModelPickerPr
         <>
           <IconButton
             icon={LibraryBig}
-            label={t('doors.picker.addFromLibrary')}
+            label={t('catalog.addFromLibrary')}
             onPress={() => openLibrary(projectId)}
           />
           <IconButton
@@ -110,7 +110,7 @@ function ModelPicker({ projectId, lastModelId, importedSystemId }: ModelPickerPr
             autoFocus
             value={query}
             onChangeText={setQuery}
-            placeholder={t('doors.picker.search')}
+            placeholder={t('models.search')}
           />
         )
       }

@@ -23,13 +23,13 @@ export function OptionsButton({ values, modelOptions, onPress }: OptionsButtonPr
   const { glassTypes, accessorySets } = useCatalog();
   const glassType = glassTypes[values.glassTypeId ?? ''];
   const glassName = glassType ? getGlassLabel(glassType) : t('doors.options.noGlass');
-  const hardwareName =
-    accessorySets[values.accessorySetId ?? '']?.name ?? t('doors.options.noHardware');
+  const accessorySetName =
+    accessorySets[values.accessorySetId ?? '']?.name ?? t('doors.options.noAccessorySet');
   const title = joinDetails([
     values.color,
     modelOptions.hasDirection && t(`doors.options.${values.opensInward ? 'inward' : 'outward'}`),
   ]);
-  const summary = joinDetails([title, modelOptions.hasGlass && glassName, hardwareName]);
+  const summary = joinDetails([title, modelOptions.hasGlass && glassName, accessorySetName]);
   return (
     <Touchable
       aria-label={t('doors.form.optionsSummary', { summary })}
@@ -41,7 +41,7 @@ export function OptionsButton({ values, modelOptions, onPress }: OptionsButtonPr
           {title || t('doors.form.options')}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={2}>
-          {modelOptions.hasGlass ? glassName : hardwareName}
+          {modelOptions.hasGlass ? glassName : accessorySetName}
         </Text>
       </Column>
       <Icon icon={ChevronRight} size={18} />

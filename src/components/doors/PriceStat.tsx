@@ -27,7 +27,7 @@ export function PriceStat(props: PriceStatProps): ReactElement {
   const language = useLanguage();
   const price = pricing?.price ?? null;
   const isPriceMissing = price === null && Boolean(pricing?.missingPrices.length);
-  const emptyText = isPriceMissing ? t('doors.price.missing') : '—';
+  const emptyText = isPriceMissing ? t('projects.priceMissing') : '—';
   return (
     <View style={styles.container}>
       <Stat

@@ -8,6 +8,7 @@ import { useExportReadiness } from '../../hooks/useExportReadiness';
 import { useProjectExport } from '../../hooks/useProjectExport';
 import type { Language, Project } from '../../services/api/records';
 import { DOCUMENT_KINDS, type DocumentKind, hasQuote } from '../../services/documents';
+import { LANGUAGES } from '../../services/i18n/i18n';
 import { ProjectGate } from '../projects/ProjectGate';
 import { NoDoorsScreen } from '../quote/NoDoorsScreen';
 import { RevisionList } from '../quote/RevisionList';
@@ -18,8 +19,6 @@ import { ExportProgress, LabelledProgress } from './ExportProgress';
 import { FileSheet } from './FileSheet';
 import { OrderMessages } from './OrderMessages';
 import { StalePricesSheet } from './StalePricesSheet';
-
-const LANGUAGES = ['vi', 'en'] as const;
 
 function ProjectExport({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
@@ -73,7 +72,7 @@ function ProjectExport({ project }: { project: Project }): ReactElement {
       <SegmentedControl
         showsLabel
         label={t('exporting.language')}
-        options={LANGUAGES.map((value) => ({ value, label: t(`exporting.languages.${value}`) }))}
+        options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
         value={language}
         onChange={setLanguage}
       />

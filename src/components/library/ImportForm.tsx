@@ -93,13 +93,18 @@ export function ImportForm({ preview }: { preview: ImportPreview }): ReactElemen
       )}
       {needsCalibration && <Banner tone="warning" message={t('library.templates.message')} />}
       <Row align="flex-start">
-        <FormTextField form={form} name="name" label={t('library.form.name')} style={styles.name} />
+        <FormTextField
+          form={form}
+          name="name"
+          label={t('catalog.system.name')}
+          style={styles.name}
+        />
         {stockLengthMm !== null && (
           <FormNumberField
             form={form}
             name="stockLengthMm"
             kind="length"
-            label={t('library.form.stockLength')}
+            label={t('catalog.profile.stockLength')}
             suffix="mm"
             style={styles.stockLength}
           />

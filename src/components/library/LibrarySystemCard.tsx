@@ -23,7 +23,7 @@ export function LibrarySystemCard({ system, onPress }: LibrarySystemCardProps): 
   const { name, material, modelCount, readyModelCount, sampleModels } = system;
   const isAdded = Object.values(useCatalog().systems).some((item) => isSameName(item.name, name));
   const modelSummary = system.isTemplate
-    ? t('library.modelCount', { count: modelCount })
+    ? t('catalog.system.modelCount', { count: modelCount })
     : t('library.readyModelCount', { readyCount: readyModelCount, modelCount });
   return (
     <Card onPress={onPress}>

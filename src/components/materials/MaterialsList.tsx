@@ -8,7 +8,7 @@ import type { Materials } from '../../services/calculation/materials';
 import { countPieces } from '../../services/calculation/planning';
 import { joinDetails } from '../../utils';
 import { Banner, Column, GroupedRow, List, SectionHeader, spacing } from '../ui';
-import { listMaterialItems, type MaterialItem } from './materialItems';
+import { listMaterialItems, type MaterialItem, type SectionName } from './materialItems';
 import { MaterialRowContent } from './MaterialRowContent';
 import { MaterialsSummary } from './MaterialsSummary';
 
@@ -30,9 +30,14 @@ export function MaterialsList({
     ({ oversizePieces }) => oversizePieces.length > 0,
   );
 
+  function getSectionTitle(section: SectionName): string {
+    return section === 'glass' || section === 'accessories'
+      ? t(`materials.sections.${section}`)
+      : t(`catalog.materials.${section}`);
+  }
+
   function renderItem({ item }: { item: MaterialItem }): ReactElement {
-    if (item.kind === 'header')
-      return <SectionHeader title={t(`materials.sections.${item.section}`)} />;
+    if (item.kind === 'header') return <SectionHeader title={getSectionTitle(item.section)} />;
     return (
       <View style={item.index === item.rowCount - 1 && styles.cardEnd}>
         <GroupedRow index={item.index} rowCount={item.rowCount}>

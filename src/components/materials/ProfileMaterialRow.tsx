@@ -28,7 +28,7 @@ export function ProfileMaterialRow({ projectId, material }: ProfileMaterialRowPr
     weightKg !== null && formatWeight(weightKg, language),
     cutBarCount > 0 && t('materials.cutBarCount', { count: cutBarCount }),
   ]);
-  const missingText = t(profile.price === null ? 'materials.noPrice' : 'materials.noWeight');
+  const missingText = t(profile.price === null ? 'catalog.noPrice' : 'catalog.noWeight');
   return (
     <ListRow
       title={formatProfileTitle(profile, t)}

@@ -55,7 +55,7 @@ export function GeneralTab({ form, isNew, preview, onChange }: GeneralTabProps):
         <FormSelect
           form={form}
           name="systemId"
-          label={t('models.general.system')}
+          label={t('models.system')}
           options={listSelectable(Object.values(catalog.systems), model.systemId).map(toOption)}
         />
       )}

@@ -48,7 +48,7 @@ export function ModelEditor({ openedModel }: { openedModel: OpenedModel }): Reac
       title={isNew ? t('models.editor.newTitle') : openedModel.model.name}
       subtitle={joinDetails([
         system.name,
-        storedModel?.active === false ? t('models.inactive') : '',
+        storedModel?.active === false ? t('catalog.inactive') : '',
       ])}
       backHref="/models"
       actions={menu}
@@ -74,7 +74,7 @@ export function ModelEditor({ openedModel }: { openedModel: OpenedModel }): Reac
           action={
             canCalibrate
               ? {
-                  label: t('models.editor.calibrate'),
+                  label: t('catalog.system.calibrate'),
                   onPress: () =>
                     router.navigate(`/systems/${system.id}/calibrate?modelId=${model.id}`),
                 }

@@ -8,7 +8,7 @@ import { findModelRecords } from '../../services/calculation/door';
 import { duplicateModel } from '../../services/catalog/duplicate';
 import { sortByName } from '../../services/catalog/listing';
 import { createModel } from '../../services/catalog/newRecords';
-import { getCopyName } from '../catalog/drafts';
+import { formatCopyName } from '../../services/i18n/formatNames';
 import { NotFoundState, Screen } from '../ui';
 import type { OpenedModel } from './editorTypes';
 import { ModelEditor } from './ModelEditor';
@@ -35,7 +35,7 @@ export function ModelEditorScreen(): ReactElement {
       if (!original) return null;
       const model = {
         ...duplicateModel(original.model, createId),
-        name: getCopyName(original.model.name, t),
+        name: formatCopyName(original.model.name, t),
         active: true,
       };
       return { model, system: original.system, baseRevision: null };

@@ -79,7 +79,7 @@ export function ModelGrid<Model extends DoorModelInput>({
         caption={hasSeveralSystems && shownSystemId === null ? system?.name : undefined}
         onPress={onSelect && (() => onSelect(model))}
       >
-        {!isActive && <Badge label={t('models.inactive')} />}
+        {!isActive && <Badge label={t('catalog.inactive')} />}
         {isActive && needsCalibration && (
           <Badge tone="warning" label={t('models.needsCalibration')} />
         )}

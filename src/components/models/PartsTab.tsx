@@ -102,7 +102,9 @@ export function PartsTab({ preview, onChange }: EditorTabProps): ReactElement {
       height.error;
     // One banner above the list reports missing constants.
     if (error) return error.code === 'missingConstant' ? undefined : formatFormulaError(error);
-    return status === 'invalid' ? t('models.rules.invalid', { name: rule.partName }) : undefined;
+    return status === 'invalid'
+      ? t('doors.errors.invalidPart', { partName: rule.partName })
+      : undefined;
   }
 
   function renderRow(outcome: RuleOutcome, index: number, siblings: RuleOutcome[]): ReactElement {

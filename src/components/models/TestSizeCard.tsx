@@ -48,10 +48,10 @@ export function TestSizeCard({ preview, testSize, onChange }: TestSizeCardProps)
         />
         <Row gap="xs" style={styles.direction}>
           <Text variant="caption" color="textMuted" style={styles.directionLabel}>
-            {t('models.editor.testInward')}
+            {t('doors.options.inward')}
           </Text>
           <Switch
-            label={t('models.editor.testInward')}
+            label={t('doors.options.inward')}
             value={testSize.opensInward}
             onChange={(opensInward) => onChange({ ...testSize, opensInward })}
           />

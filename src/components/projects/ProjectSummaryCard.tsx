@@ -36,7 +36,7 @@ export function ProjectSummaryCard({
   const { pricing, totals } = prices ?? {};
   const areaMm2 = doors.reduce((sum, door) => sum + door.widthMm * door.heightMm * door.qty, 0);
   const label = joinDetails([
-    t('projects.detail.subtotal'),
+    t('quote.subtotal'),
     t('projects.setCount', { count: project.doorCount }),
     formatSquareMetres(areaMm2, language),
   ]);

@@ -137,7 +137,7 @@ export function DoorPriceSheet({
       )}
       <Column gap="sm">
         <DetailRow label={t('quote.price.cost')} value={formatAmount(cost)} />
-        <DetailRow label={t('quote.line.price')} value={formatAmount(price)} isTotal />
+        <DetailRow label={t('doors.price.perSet')} value={formatAmount(price)} isTotal />
       </Column>
       {price !== null && cost !== null && price < cost && (
         <Banner tone="warning" message={t('quote.belowCost')} />

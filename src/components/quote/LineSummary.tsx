@@ -35,7 +35,7 @@ export function LineSummary(props: LineSummaryProps): ReactElement {
         <Row wrap gap="none">
           <Text variant="caption" color="textMuted" tabular style={styles.quantity}>
             {unitPrice === null
-              ? t('quote.sets', { count })
+              ? t('projects.setCount', { count })
               : t('quote.setsAtPrice', { count, price: formatAmount(unitPrice) })}
           </Text>
           <Text

@@ -39,7 +39,7 @@ export function MarginSheet({
         name="marginPct"
         kind="percent"
         size="large"
-        label={t('quote.margin.label')}
+        label={t('projects.form.margin')}
         hint={t('quote.margin.hint')}
         onSubmit={saveMargin}
       />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '../../hooks/useCatalog';
 import { isMissingFromCatalog, type MissingPrice } from '../../services/calculation/pricing';
+import { formatNameList } from '../../services/i18n/formatNames';
 import { Banner } from '../ui';
 
 const MAX_NAME_COUNT = 4;
@@ -23,19 +24,15 @@ export function MissingPricesNotice({
   const listedPrices = missingPrices.filter((item) => isMissingFromCatalog(item, catalog));
   if (listedPrices.length === 0) return null;
 
-  const names = listedPrices
-    .slice(0, MAX_NAME_COUNT)
-    .map(({ kind, name }) =>
-      kind === 'profileWeight' ? t('quote.missing.weight', { name }) : name,
-    )
-    .join(', ');
-  const moreCount = listedPrices.length - MAX_NAME_COUNT;
+  const names = listedPrices.map(({ kind, name }) =>
+    kind === 'profileWeight' ? t('quote.missing.weight', { name }) : name,
+  );
 
   return (
     <Banner
       tone="warning"
       title={t('quote.missing.title')}
-      message={moreCount > 0 ? t('quote.missing.more', { names, moreCount }) : names}
+      message={formatNameList(names, MAX_NAME_COUNT, t)}
       action={{
         label: t('quote.missing.enter'),
         onPress: () => router.navigate(`/projects/${projectId}/prices`),

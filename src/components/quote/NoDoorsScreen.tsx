@@ -24,7 +24,7 @@ export function NoDoorsScreen({
         title={t('quote.empty.title')}
         message={t('quote.empty.message')}
         action={{
-          label: t('quote.empty.action'),
+          label: t('projects.detail.addDoor'),
           icon: Plus,
           onPress: () => router.navigate(`/projects/${project.id}/pick-model`),
         }}

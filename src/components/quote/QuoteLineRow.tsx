@@ -51,7 +51,7 @@ function LineDetails({
         value={formatAmount(margin)}
         color={getProfitColor(margin)}
       />
-      <DetailRow label={t('quote.line.price')} value={formatAmount(price)} isTotal />
+      <DetailRow label={t('doors.price.perSet')} value={formatAmount(price)} isTotal />
       {areaRate && <DetailRow label={t('quote.price.modes.perM2')} value={areaRate} />}
       <Button
         variant="secondary"

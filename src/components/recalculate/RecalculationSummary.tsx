@@ -62,7 +62,7 @@ export function RecalculationSummary({
   const { t } = useTranslation();
   const language = useLanguage();
   const formatTotal = (total: number | null): string =>
-    total === null ? t('doors.price.missing') : formatMoney(total, language);
+    total === null ? t('projects.priceMissing') : formatMoney(total, language);
   const difference = oldTotal === null || newTotal === null ? null : newTotal - oldTotal;
 
   return (

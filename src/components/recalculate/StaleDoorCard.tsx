@@ -27,7 +27,7 @@ export function StaleDoorCard(props: StaleDoorCardProps): ReactElement {
   const language = useLanguage();
   const getErrorListText = useDoorErrorListText();
   const formatPrice = (price: number | null): string =>
-    price === null ? t('doors.price.missing') : formatMoney(price, language);
+    price === null ? t('projects.priceMissing') : formatMoney(price, language);
 
   return (
     <Card>

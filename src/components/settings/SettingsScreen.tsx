@@ -12,13 +12,12 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage, useSetLanguage } from '../../hooks/useLanguage';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import { useWorkshop } from '../../hooks/useWorkshop';
+import { LANGUAGES } from '../../services/i18n/i18n';
 import { formatMoney, formatPlainDecimal } from '../../utils';
 import { useSyncSummary } from '../sync/useSyncSummary';
 import { ListRow, OptionSheet, RowGroup, Screen, Section, Text } from '../ui';
 import { AccountSection } from './AccountSection';
 import { WorkshopCard } from './WorkshopCard';
-
-const LANGUAGES = ['vi', 'en'] as const;
 
 function WorkshopSection(): ReactElement {
   const { t } = useTranslation();

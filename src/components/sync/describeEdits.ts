@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Conflict, Operation } from '../../hooks/useSyncIssues';
 import type { AnyInput, RecordKind } from '../../services/api/kinds';
+import { formatNameList } from '../../services/i18n/formatNames';
 import { describeRecord, type DescriptionContext } from './describeRecord';
 
 const MAX_LISTED_NAME_COUNT = 3;
@@ -26,11 +27,9 @@ export function describeRecords(
   t: TFunction,
 ): string {
   const kindName = t(`sync.kinds.${kind}`);
-  const allNames = kind === 'workshop' ? [] : records.map(getRecordName).filter(Boolean);
-  if (allNames.length === 0) return kindName;
-  const names = allNames.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  const moreCount = allNames.length - MAX_LISTED_NAME_COUNT;
-  return `${kindName} ${moreCount > 0 ? t('sync.more', { names, moreCount }) : names}`;
+  const names = kind === 'workshop' ? [] : records.flatMap((record) => getRecordName(record) || []);
+  if (names.length === 0) return kindName;
+  return `${kindName} ${formatNameList(names, MAX_LISTED_NAME_COUNT, t)}`;
 }
 
 export function describeOperation(operation: Operation, t: TFunction): string {

@@ -53,7 +53,7 @@ const DESCRIBERS: {
     [t('doors.form.quantity'), String(door.qty)],
     [t('doors.options.color'), door.color],
     [t('doors.options.glass'), catalog.glassTypes[door.glassTypeId ?? '']?.name ?? ''],
-    [t('doors.options.hardware'), door.snapshot.accessorySetName ?? ''],
+    [t('doors.options.accessorySet'), door.snapshot.accessorySetName ?? ''],
     [t('doors.options.hingeSide'), t(`doors.options.${door.hingeSide}`)],
     [t('doors.options.direction'), t(`doors.options.${door.opensInward ? 'inward' : 'outward'}`)],
     [
@@ -72,7 +72,11 @@ const DESCRIBERS: {
     [t('projects.status.label'), project.status ? t(`projects.status.${project.status}`) : ''],
     [t('settings.pricing.vatPct'), formatFlag(project.vatOn)],
     [
-      t(discount?.mode === 'agreedTotal' ? 'sync.fields.agreedTotal' : 'sync.fields.discount'),
+      t(
+        discount?.mode === 'agreedTotal'
+          ? 'quote.discount.modes.agreedTotal'
+          : 'quote.discount.title',
+      ),
       discount?.mode === 'percent'
         ? formatNumber(discount.value, '%')
         : formatAmount(discount?.value ?? null),
@@ -131,15 +135,15 @@ const DESCRIBERS: {
   ],
   models: ({ layout, ...model }, { t, catalog }) => [
     [t('sync.fields.name'), model.name],
-    [t('sync.fields.panels'), String(model.panels)],
-    [t('sync.fields.sizeRange'), `${model.minW}–${model.maxW} × ${model.minH}–${model.maxH}`],
+    [t('models.general.panels'), String(model.panels)],
+    [t('models.general.sizeRange'), `${model.minW}–${model.maxW} × ${model.minH}–${model.maxH}`],
     [
-      t('sync.fields.layout'),
+      t('models.editor.tabs.layout'),
       joinDetails([layout.transomSplitExpr, ...layout.transomMullionExprs]),
     ],
-    [t('sync.fields.picture'), model.imageUri?.slice(-4) ?? ''],
+    [t('models.picture.title'), model.imageUri?.slice(-4) ?? ''],
     [
-      t('doors.options.hardware'),
+      t('doors.options.accessorySet'),
       catalog.accessorySets[model.defaultAccessorySetId ?? '']?.name ?? '',
     ],
     ...model.parameters.map(({ name, defaultExpr, minMm, maxMm }): Fact => [

@@ -74,7 +74,7 @@ export function InviteCard({ inviteCode }: { inviteCode: string }): ReactElement
       </Text>
       <ActionTiles
         actions={[
-          { label: t('account.team.shareCode'), icon: Share, onPress: shareCode },
+          { label: t('common.share'), icon: Share, onPress: shareCode },
           {
             label: t('account.team.inviteByEmail'),
             icon: Mail,

@@ -45,6 +45,6 @@ it.each([
 it.each(['<D1> & "trái"', '$t(common.save)', '{{name}}', '$& $1'])(
   'inserts the name %s as typed',
   (name) => {
-    expect(createI18n('en').t('projects.actions.copyName', { name })).toBe(`${name} (copy)`);
+    expect(createI18n('en').t('common.copyName', { name })).toBe(`${name} (copy)`);
   },
 );

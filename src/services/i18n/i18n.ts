@@ -10,6 +10,8 @@ declare module 'i18next' {
   }
 }
 
+export const LANGUAGES: readonly Language[] = ['vi', 'en'];
+
 /** The app starts in English only on a device set to English. */
 export function getDefaultLanguage(deviceLanguageCode: string | null): Language {
   return deviceLanguageCode === 'en' ? 'en' : 'vi';

@@ -11,7 +11,6 @@ export const account: typeof vietnamese = {
     summary: 'Invite code and roles',
     inviteCode: 'Invite code',
     inviteHint: 'Anyone with this code can join, and see and edit projects and prices.',
-    shareCode: 'Share',
     inviteByEmail: 'Email',
     rotateCode: 'New code',
     shareMessage: 'Join “{{workshop}}” in the Cửa Chuẩn app with the invite code {{code}}',

@@ -32,12 +32,10 @@ export const auth: typeof vietnamese = {
     mode: 'Create or join a workshop',
     create: 'Create workshop',
     join: 'Join workshop',
-    name: 'Workshop name',
     nameHint: 'Printed on quotes and drawings.',
     kerfHint: 'The length lost at each cut. You can change it in Settings.',
     currency: 'Currency',
     currencyValue: 'Vietnamese đồng (VND)',
-    inviteCode: 'Invite code',
     inviteCodeHint: 'The owner finds it in Settings › Members.',
   },
   loading: {

@@ -16,10 +16,6 @@ export const calibration: typeof vietnamese = {
     title: 'Outside size of the sample',
     width: 'Width (mm)',
     height: 'Height (mm)',
-    parameter: '{{name}} (mm)',
-    direction: 'Opens',
-    outward: 'Outward',
-    inward: 'Inward',
   },
   measurements: {
     requiredTitle: 'Measurements needed',

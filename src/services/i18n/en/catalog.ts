@@ -51,8 +51,6 @@ export const catalog: typeof vietnamese = {
   },
   addFromLibrary: 'Add from library',
   addFromLibraryHint: 'Comes with profiles, models and formulas',
-  importFile: 'Import from a file',
-  importFileHint: 'A system that another workshop shared',
   createSystem: 'Create your own system',
   createSystemHint: 'Enter the profiles and formulas yourself',
   sharedByAllSystems: 'Shared by all of the workshop’s systems.',
@@ -67,7 +65,6 @@ export const catalog: typeof vietnamese = {
   noValue: 'No value',
   priceHint: 'Leave blank if unknown. Cut sizes still work, but quoting waits for it.',
   per: 'per {{unit}}',
-  copyName: '{{name}} (copy)',
   duplicateName: 'This name is already in use',
   actions: {
     menu: 'Actions for {{name}}',

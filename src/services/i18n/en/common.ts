@@ -2,6 +2,7 @@ import type { common as vietnamese } from '../vi/common';
 
 export const common: typeof vietnamese = {
   all: 'All',
+  andMore: '{{names}} and {{moreCount}} more',
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',
@@ -9,6 +10,7 @@ export const common: typeof vietnamese = {
   clearSearch: 'Clear search',
   close: 'Close',
   continue: 'Continue',
+  copyName: '{{name}} (copy)',
   decrease: 'Decrease',
   delete: 'Delete',
   done: 'Done',

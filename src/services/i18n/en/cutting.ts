@@ -14,7 +14,6 @@ export const cutting: typeof vietnamese = {
   empty: {
     title: 'Nothing to cut yet',
     message: 'Add a door to see how to cut each bar with the least waste.',
-    action: 'Add door',
   },
   planning: {
     title: 'Arranging the pieces on bars…',
@@ -24,7 +23,6 @@ export const cutting: typeof vietnamese = {
   staleLengths: {
     message_one: 'Formulas changed: the cut sizes of {{count}} door are out of date.',
     message_other: 'Formulas changed: the cut sizes of {{count}} doors are out of date.',
-    action: 'Recalculate',
   },
   summary: {
     stock: '{{lengthMm}} mm bars',

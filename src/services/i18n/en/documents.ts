@@ -52,7 +52,7 @@ export const documents: typeof vietnamese = {
     hinge: { left: 'hinges on the left', right: 'hinges on the right' },
     view: 'View',
     fromOutside: 'From outside',
-    accessorySet: 'Hardware',
+    accessorySet: 'Accessory set',
     note: 'Note: {{note}}',
     perSet: 'Per set',
     glass: 'Glass',

@@ -34,7 +34,7 @@ export const errors: typeof vietnamese = {
   request_too_large: 'The data is over the 5 MB limit for one request.',
   door_limit: 'A project holds at most 2,000 door lines. Split it into another project.',
   piece_limit: 'A project holds at most 200,000 pieces. Split it into another project.',
-  rule_limit: 'A model holds at most 200 rules.',
+  rule_limit: 'A model holds at most 200 parts.',
   formula_too_long: 'A formula holds at most 500 characters.',
   formula_too_deep: 'A formula holds at most 32 levels of parentheses.',
   amount_limit: 'An amount cannot exceed 1,000,000,000,000,000 ₫.',

@@ -26,7 +26,6 @@ export const exporting: typeof vietnamese = {
     },
   },
   language: 'Document language',
-  languages: { vi: 'Tiếng Việt', en: 'English' },
   create: 'Create PDF',
   steps: { layout: 'Laying out the pages…', pdf: 'Creating the PDF…' },
   ready: 'The PDF is ready',

@@ -34,7 +34,6 @@ export const projects: typeof vietnamese = {
   },
   detail: {
     title: 'Project',
-    subtotal: 'Subtotal',
     quoteTotal: 'Quote total {{total}}',
     calculating: 'Calculating…',
     overLimit: 'Over the limit',
@@ -56,7 +55,6 @@ export const projects: typeof vietnamese = {
       inProduction: 'Start production',
       done: 'Mark as done',
     },
-    copyName: '{{name}} (copy)',
     duplicated: 'Project duplicated',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage_one: 'Its {{count}} door set, cutting plans and exported quotes go with it.',

@@ -9,18 +9,14 @@ export const quote: typeof vietnamese = {
   belowCost: 'Below cost',
   setsAtPrice_one: '{{count}} set × {{price}}',
   setsAtPrice_other: '{{count}} sets × {{price}}',
-  sets_one: '{{count}} set',
-  sets_other: '{{count}} sets',
   overLimit: 'An amount is above the limit of {{limit}}. Check the prices and quantities.',
   empty: {
     title: 'No doors yet',
     message: 'Add a door to this project to get its quote and documents.',
-    action: 'Add door',
   },
   missing: {
     title: 'Prices are missing',
     weight: '{{name}} (kg/m)',
-    more: '{{names}} and {{moreCount}} more',
     enter: 'Enter prices',
   },
   profit: {
@@ -45,14 +41,12 @@ export const quote: typeof vietnamese = {
   },
   margin: {
     title: 'Change the margin',
-    label: 'Margin on cost',
     hint: 'Price = cost + this margin. It leaves doors with a price of their own unchanged.',
   },
   line: {
     materials: 'Material cost',
     labour: 'Labour',
     margin: 'Margin',
-    price: 'Price per set',
     perM2: '{{area}} m² × {{price}}',
     ownPrice: 'Own price',
     setPrice: 'Set the price',

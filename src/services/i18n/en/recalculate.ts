@@ -14,7 +14,7 @@ export const recalculate: typeof vietnamese = {
     weight: 'The weight of {{name}} changed',
     stockLength: 'The bar length of {{name}} changed',
     color: 'The color {{name}} changed',
-    accessorySet: 'The hardware set {{name}} changed',
+    accessorySet: 'The accessory set {{name}} changed',
     labour: 'The labour rate changed',
     waste: 'The waste allowance changed',
     kerf: 'The kerf changed',

@@ -50,7 +50,6 @@ export const sync: typeof vietnamese = {
     delete: 'Delete',
     restore: 'Restore',
   },
-  more: '{{names}} and {{moreCount}} more',
   kinds: {
     workshop: 'Workshop settings',
     systems: 'System',
@@ -71,11 +70,5 @@ export const sync: typeof vietnamese = {
     yes: 'Yes',
     no: 'No',
     size: 'Width × height',
-    discount: 'Discount',
-    agreedTotal: 'Agreed total',
-    panels: 'Leaves',
-    sizeRange: 'Size limits',
-    layout: 'Drawing',
-    picture: 'Picture',
   },
 };

@@ -9,7 +9,6 @@ export const account = {
     summary: 'Mã mời và quyền trong xưởng',
     inviteCode: 'Mã mời',
     inviteHint: 'Ai có mã này đều vào được xưởng, xem và sửa được công trình và giá.',
-    shareCode: 'Chia sẻ',
     inviteByEmail: 'Gửi email',
     rotateCode: 'Đổi mã',
     shareMessage: 'Tham gia “{{workshop}}” trên ứng dụng Cửa Chuẩn bằng mã mời {{code}}',

@@ -30,12 +30,10 @@ export const auth = {
     mode: 'Tạo hoặc tham gia xưởng',
     create: 'Tạo xưởng',
     join: 'Tham gia xưởng',
-    name: 'Tên xưởng',
     nameHint: 'Tên này in trên báo giá và bản vẽ.',
     kerfHint: 'Phần thanh mất đi ở mỗi nhát cưa. Có thể đổi trong Cài đặt.',
     currency: 'Tiền tệ',
     currencyValue: 'Đồng Việt Nam (VND)',
-    inviteCode: 'Mã mời',
     inviteCodeHint: 'Chủ xưởng xem mã này trong Cài đặt › Thành viên.',
   },
   loading: {

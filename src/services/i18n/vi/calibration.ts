@@ -11,10 +11,6 @@ export const calibration = {
     title: 'Kích thước phủ bì của cửa mẫu',
     width: 'Rộng (mm)',
     height: 'Cao (mm)',
-    parameter: '{{name}} (mm)',
-    direction: 'Hướng mở',
-    outward: 'Mở ngoài',
-    inward: 'Mở trong',
   },
   measurements: {
     requiredTitle: 'Số đo cần có',

@@ -1,5 +1,6 @@
 export const common = {
   all: 'Tất cả',
+  andMore: '{{names}} và {{moreCount}} mục khác',
   back: 'Quay lại',
   cancel: 'Hủy',
   choose: 'Chọn',
@@ -7,6 +8,7 @@ export const common = {
   clearSearch: 'Xóa nội dung tìm',
   close: 'Đóng',
   continue: 'Tiếp tục',
+  copyName: '{{name}} (bản sao)',
   decrease: 'Giảm',
   delete: 'Xóa',
   done: 'Xong',

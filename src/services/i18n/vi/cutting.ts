@@ -12,7 +12,6 @@ export const cutting = {
   empty: {
     title: 'Chưa có gì để cắt',
     message: 'Thêm cửa để xem cách cắt từng cây cho ít hao nhất.',
-    action: 'Thêm cửa',
   },
   planning: {
     title: 'Đang xếp các đoạn lên cây…',
@@ -22,7 +21,6 @@ export const cutting = {
   staleLengths: {
     message_one: 'Công thức đã đổi: kích thước cắt của {{count}} cửa không còn đúng.',
     message_other: 'Công thức đã đổi: kích thước cắt của {{count}} cửa không còn đúng.',
-    action: 'Tính lại',
   },
   summary: {
     stock: 'cây {{lengthMm}} mm',

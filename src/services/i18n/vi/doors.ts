@@ -3,10 +3,8 @@ export const doors = {
   notFound: 'Cửa này không còn nữa',
   picker: {
     title: 'Chọn mẫu cửa',
-    search: 'Tìm mẫu cửa',
     emptyTitle: 'Chưa có mẫu cửa nào',
     emptyMessage: 'Cần có một hệ, các thanh và mẫu cửa trước khi thêm cửa.',
-    addFromLibrary: 'Thêm từ thư viện',
     openCatalog: 'Mở Danh mục',
     calibrateTitle: 'Mẫu này cần số trừ của xưởng',
     calibrateMessage_one:
@@ -46,14 +44,13 @@ export const doors = {
     newFormulas: 'Công thức đã đổi. Kích thước cắt dưới đây khác với lúc lưu.',
   },
   options: {
-    system: 'Hệ',
     model: 'Mẫu cửa',
     color: 'Màu',
     surcharge: 'Phụ thu {{pct}}%',
     glass: 'Loại kính',
     noGlass: 'Không tính kính',
-    hardware: 'Bộ phụ kiện',
-    noHardware: 'Không có bộ phụ kiện',
+    accessorySet: 'Bộ phụ kiện',
+    noAccessorySet: 'Không có bộ phụ kiện',
     hingeSide: 'Bản lề, nhìn từ ngoài',
     activeLeaf: 'Cánh mở trước, nhìn từ ngoài',
     left: 'Trái',
@@ -71,7 +68,6 @@ export const doors = {
     modes: { margin: 'Vốn + lãi', perSet: 'Theo bộ', perM2: 'Theo m²' },
     ownPerSet: 'Giá tự đặt / bộ',
     estimatePerSet: 'Ước tính / bộ',
-    missing: 'Thiếu giá',
     missingNames: 'Chưa có giá hoặc tỷ trọng: {{names}}. Vẫn lưu được cửa.',
   },
   contents: {
@@ -103,7 +99,7 @@ export const doors = {
     duplicated: 'Đã tạo {{label}} từ {{sourceLabel}}',
     deleteTitle: 'Xóa cửa {{label}}?',
     deleteMessage: '{{modelName}}\n{{widthMm}} × {{heightMm}} mm, {{sets}}.',
-    deleteInProduction: 'Công trình đang sản xuất: các thanh đã cắt cho cửa này sẽ bị thừa.',
+    deleteInProduction: 'Công trình đang sản xuất: các đoạn đã cắt cho cửa này sẽ bị thừa.',
     deleted: 'Đã xóa {{label}}',
   },
   colorChange: {
@@ -113,7 +109,7 @@ export const doors = {
   },
   sizeChanges: {
     productionTitle: 'Đổi kích thước khi đang sản xuất?',
-    productionMessage: 'Thanh đã cắt và kính đã đặt theo kích thước cũ có thể không dùng được.',
+    productionMessage: 'Đoạn đã cắt và kính đã đặt theo kích thước cũ có thể không dùng được.',
     formulasTitle: 'Dùng kích thước cắt mới?',
     formulasMessage: 'Công thức đã đổi từ khi lưu cửa này.',
     saveNew: 'Lưu kích thước mới',

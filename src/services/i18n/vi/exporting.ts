@@ -24,7 +24,6 @@ export const exporting = {
     },
   },
   language: 'Ngôn ngữ của tài liệu',
-  languages: { vi: 'Tiếng Việt', en: 'English' },
   create: 'Tạo PDF',
   steps: { layout: 'Đang dàn trang…', pdf: 'Đang tạo tệp PDF…' },
   ready: 'PDF đã sẵn sàng',

@@ -32,7 +32,6 @@ export const projects = {
   },
   detail: {
     title: 'Công trình',
-    subtotal: 'Tạm tính',
     quoteTotal: 'Tổng cộng báo giá {{total}}',
     calculating: 'Đang tính…',
     overLimit: 'Vượt giới hạn',
@@ -54,7 +53,6 @@ export const projects = {
       inProduction: 'Bắt đầu sản xuất',
       done: 'Đánh dấu hoàn thành',
     },
-    copyName: '{{name}} (bản sao)',
     duplicated: 'Đã nhân bản công trình',
     deleteTitle: 'Xóa “{{name}}”?',
     deleteMessage_one: 'Công trình, {{count}} bộ cửa, sơ đồ cắt và các báo giá đã xuất sẽ bị xóa.',

@@ -7,18 +7,14 @@ export const quote = {
   belowCost: 'Dưới giá vốn',
   setsAtPrice_one: '{{count}} bộ × {{price}}',
   setsAtPrice_other: '{{count}} bộ × {{price}}',
-  sets_one: '{{count}} bộ',
-  sets_other: '{{count}} bộ',
   overLimit: 'Số tiền vượt giới hạn {{limit}}. Hãy kiểm tra đơn giá và số lượng.',
   empty: {
     title: 'Chưa có cửa nào',
     message: 'Thêm cửa để có báo giá và hồ sơ.',
-    action: 'Thêm cửa',
   },
   missing: {
     title: 'Còn thiếu giá',
     weight: '{{name}} (kg/m)',
-    more: '{{names}} và {{moreCount}} mục khác',
     enter: 'Nhập giá',
   },
   profit: {
@@ -43,14 +39,12 @@ export const quote = {
   },
   margin: {
     title: 'Đổi mức lãi',
-    label: 'Lãi trên giá vốn',
     hint: 'Giá bán = giá vốn + phần lãi này. Không áp dụng cho cửa có giá tự đặt.',
   },
   line: {
     materials: 'Chi phí vật tư',
     labour: 'Nhân công',
     margin: 'Lãi',
-    price: 'Giá bán một bộ',
     perM2: '{{area}} m² × {{price}}',
     ownPrice: 'Giá tự đặt',
     setPrice: 'Đặt giá bán',

@@ -39,7 +39,7 @@ export const recalculate = {
   invalidCount_one: '{{count}} mục không tính lại được',
   invalidCount_other: '{{count}} mục không tính lại được',
   productionMessage:
-    'Kích thước cắt sẽ đổi ở: {{labels}}. Thanh đã cắt và kính đã đặt có thể không dùng được.',
+    'Kích thước cắt sẽ đổi ở: {{labels}}. Đoạn đã cắt và kính đã đặt có thể không dùng được.',
   calculating: 'Đang tính…',
   done_one: 'Đã tính lại {{count}} mục',
   done_other: 'Đã tính lại {{count}} mục',

@@ -48,7 +48,6 @@ export const sync = {
     delete: 'Xóa',
     restore: 'Khôi phục',
   },
-  more: '{{names}} và {{moreCount}} mục khác',
   kinds: {
     workshop: 'Cài đặt xưởng',
     systems: 'Hệ',
@@ -69,11 +68,5 @@ export const sync = {
     yes: 'Có',
     no: 'Không',
     size: 'Rộng × cao',
-    discount: 'Chiết khấu',
-    agreedTotal: 'Tổng đã chốt',
-    panels: 'Số cánh',
-    sizeRange: 'Giới hạn kích thước',
-    layout: 'Hình vẽ',
-    picture: 'Hình',
   },
 };
