@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FUNCTION_NAMES } from '../../services/calculation/formula';
-import { Button, Column, Row, Sheet, spacing, type PressHandler } from '../ui';
+import { Button, MIN_TOUCH_SIZE, Sheet, spacing, type PressHandler } from '../ui';
 import type { ModelPreview } from './editorTypes';
 import { FormulaKeyRow, type FormulaKey } from './FormulaKeyRow';
 import type { FormulaKeys } from './useFormulaKeys';
@@ -60,6 +60,7 @@ export function FormulaSheet({
       subtitle={t('models.formula.testSize', { width: widthMm, height: heightMm })}
       isDirty={isDirty}
       onClose={onClose}
+      headerAction={<Button label={t('common.done')} onPress={onDone} style={styles.done} />}
       footer={
         <View style={styles.footer}>
           <FormulaKeyRow
@@ -67,16 +68,11 @@ export function FormulaSheet({
             keys={OPERATOR_KEYS}
             onPress={keys.insertText}
           />
-          <Row style={styles.lastRow}>
-            <Column fill>
-              <FormulaKeyRow
-                label={t('models.formula.names')}
-                keys={nameKeys}
-                onPress={keys.insertText}
-              />
-            </Column>
-            <Button label={t('common.done')} onPress={onDone} style={styles.done} />
-          </Row>
+          <FormulaKeyRow
+            label={t('models.formula.names')}
+            keys={nameKeys}
+            onPress={keys.insertText}
+          />
         </View>
       }
     >
@@ -87,6 +83,5 @@ export function FormulaSheet({
 
 const styles = StyleSheet.create({
   footer: { marginHorizontal: -spacing.lg, marginVertical: -6 },
-  lastRow: { paddingRight: spacing.lg },
-  done: { minHeight: 48, minWidth: 88 },
+  done: { minHeight: MIN_TOUCH_SIZE, minWidth: 88 },
 });

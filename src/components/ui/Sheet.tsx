@@ -21,6 +21,8 @@ interface SheetProps {
   isDirty?: boolean;
   /** For content whose height changes while the user types. */
   isFullHeight?: boolean;
+  /** Sits before the Close button, for a sheet whose footer has no room for its main action. */
+  headerAction?: ReactNode;
   /** Stays above the scrolling content. */
   toolbar?: ReactNode;
   /** Stays under the scrolling content and above the keyboard. */
@@ -35,6 +37,7 @@ export function Sheet({
   subtitle,
   isDirty = false,
   isFullHeight = false,
+  headerAction,
   toolbar,
   footer,
   children,
@@ -64,6 +67,7 @@ export function Sheet({
             </Text>
           ) : null}
         </Column>
+        {headerAction}
         <IconButton
           icon={X}
           color="textMuted"
