@@ -17,12 +17,12 @@ export function useAsyncResult<T>(task: AsyncTask<T> | null): {
   useEffect(() => {
     if (!task) return;
     const controller = new AbortController();
-    const settle = (newOutcome: Outcome<T>): void => {
+    const storeOutcome = (newOutcome: Outcome<T>): void => {
       if (!controller.signal.aborted) setOutcome(newOutcome);
     };
     task(controller.signal).then(
-      (value) => settle({ task, value }),
-      (error: unknown) => settle({ task, error }),
+      (value) => storeOutcome({ task, value }),
+      (error: unknown) => storeOutcome({ task, error }),
     );
     return () => controller.abort();
   }, [task]);

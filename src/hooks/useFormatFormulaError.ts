@@ -6,7 +6,7 @@ import { MAX_FORMULA_DEPTH, MAX_FORMULA_LENGTH } from '../services/limits';
 
 const CODES_WITHOUT_POSITION: readonly FormulaErrorCode[] = ['empty', 'tooLong', 'tooLarge'];
 
-/** Returns a function that words a formula error, with its position counted from 1. */
+/** Returns a function that formats a formula error, with its position counted from 1. */
 export function useFormatFormulaError(): (error: FormulaError) => string {
   const { t } = useTranslation();
   return useCallback(

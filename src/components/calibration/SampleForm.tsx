@@ -21,9 +21,9 @@ import {
 } from '../../services/library/sampleForm';
 import { joinDetails } from '../../utils';
 import { DrawingCard } from '../doors/DrawingCard';
-import { Note } from '../library/Note';
 import {
   Button,
+  Note,
   Screen,
   Section,
   useGoBack,
@@ -45,7 +45,9 @@ export function SampleForm(props: { system: ProfileSystem; model: DoorModelInput
   const { system } = records;
   const [model] = useState(props.model);
   const [constants] = useState(() => getMeasurableConstants({ model, system }));
-  const [omittableConstants] = useState(() => constants.filter((c) => canOmitPart(c, records)));
+  const [omittableConstants] = useState(() =>
+    constants.filter((constant) => canOmitPart(constant, records)),
+  );
   const [omittedConstants, setOmittedConstants] = useState<MeasurableConstant[]>([]);
   const [isReviewOpen, setIsReviewOpen] = useState(false);
 

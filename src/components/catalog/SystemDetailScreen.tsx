@@ -17,10 +17,10 @@ import {
   Chips,
   Column,
   EmptyState,
+  Note,
   NotFoundState,
   Screen,
   spacing,
-  Text,
   useGoBack,
 } from '../ui';
 import type { CatalogRowData } from './CatalogRow';
@@ -59,7 +59,7 @@ function SystemDetail({ system }: { system: ProfileSystem }): ReactElement {
   const duplicateSystem = useDuplicateSystem();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('profiles');
   const [draft, setDraft] = useState<Draft | null>(null);
-  const { isDeleting, getActions, describeRecord } = useLifecycleActions();
+  const { isDeleting, getActions, createLifecycleItem } = useLifecycleActions();
   const { getProfileRows, getSupplyRows } = useRecordRows(setDraft);
   const { getColorRows, getConstantRows } = useSystemItemRows(system, setDraft);
   const summary = useMemo(() => summarizeSystem(system, catalog), [system, catalog]);
@@ -81,7 +81,7 @@ function SystemDetail({ system }: { system: ProfileSystem }): ReactElement {
     },
     { label: t('common.duplicate'), icon: Copy, onPress: () => duplicateSystem(system) },
     ...getActions({
-      ...describeRecord('systems', system),
+      ...createLifecycleItem('systems', system),
       deleteMessage: t('catalog.system.deleteMessage', {
         profiles: t('catalog.system.profileCount', { count: summary.profileCount }),
         models: t('catalog.system.modelCount', { count: summary.models.length }),
@@ -117,9 +117,7 @@ function SystemDetail({ system }: { system: ProfileSystem }): ReactElement {
               onChange={setSection}
             />
             {SUPPLY_SECTIONS.some((kind) => kind === section) && (
-              <Text variant="caption" color="textMuted" style={styles.note}>
-                {t('catalog.sharedByAllSystems')}
-              </Text>
+              <Note text={t('catalog.sharedByAllSystems')} />
             )}
           </Column>
         }
@@ -138,5 +136,4 @@ function SystemDetail({ system }: { system: ProfileSystem }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
-  note: { paddingHorizontal: spacing.xs },
 });

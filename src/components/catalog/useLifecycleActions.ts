@@ -26,7 +26,7 @@ interface LifecycleActions {
   isDeleting: boolean;
   getActions: (item: LifecycleItem) => (MenuAction | false)[];
   /** Binds a stored record to `getActions`. */
-  describeRecord: <Kind extends CatalogKind>(
+  createLifecycleItem: <Kind extends CatalogKind>(
     kind: Kind,
     record: RecordByKind[Kind],
   ) => LifecycleItem;
@@ -114,7 +114,7 @@ export function useLifecycleActions(): LifecycleActions {
         onPress: () => confirmDelete(item),
       },
     ],
-    describeRecord: (kind, record) => ({
+    createLifecycleItem: (kind, record) => ({
       name: record.name,
       activation: {
         isActive: record.active,

@@ -29,7 +29,7 @@ export function useRecordRows(openDraft: (draft: Draft) => void): RecordRows {
   const language = useLanguage();
   const catalog = useCatalog();
   const { createId } = useServices();
-  const { getActions, describeRecord } = useLifecycleActions();
+  const { getActions, createLifecycleItem } = useLifecycleActions();
 
   function createRows<Kind extends SupplySection | 'profiles'>(
     kind: Kind,
@@ -57,7 +57,7 @@ export function useRecordRows(openDraft: (draft: Draft) => void): RecordRows {
         getActions: () => [
           { label: t('common.edit'), icon: Pencil, onPress: editRecord },
           { label: t('common.duplicate'), icon: Copy, onPress: duplicateRecord },
-          ...getActions(describeRecord(kind, record)),
+          ...getActions(createLifecycleItem(kind, record)),
         ],
       };
     });

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Bar, BarPiece } from '../../services/drawing';
 import { BarDiagram } from '../drawing';
+import { createAddDoorAction } from '../projects/createAddDoorAction';
 import { EmptyState } from '../ui';
 
 interface NoDoorsStateProps {
@@ -41,11 +40,7 @@ export function NoDoorsState({ projectId, title, message }: NoDoorsStateProps): 
       illustration={<BarDiagram bar={EXAMPLE_BAR} width={ILLUSTRATION_WIDTH} />}
       title={title}
       message={message}
-      action={{
-        label: t('projects.detail.addDoor'),
-        icon: Plus,
-        onPress: () => router.navigate(`/projects/${projectId}/pick-model`),
-      }}
+      action={createAddDoorAction(projectId, t)}
     />
   );
 }

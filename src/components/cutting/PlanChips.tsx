@@ -16,7 +16,7 @@ interface PlanChipsProps {
   onChange: (planKey: string) => void;
 }
 
-function markIfCut(plan: ProfilePlan, label: string): string {
+function addCheckMarkIfCut(plan: ProfilePlan, label: string): string {
   return plan.remainingPieces.length === 0 ? `✓ ${label}` : label;
 }
 
@@ -30,7 +30,7 @@ export function PlanChips({ plans, value, onChange }: PlanChipsProps): ReactElem
       {...choiceProps}
       options={plans.map((plan) => ({
         value: plan.key,
-        label: markIfCut(plan, formatPlanLabel(plan, plans, t)),
+        label: addCheckMarkIfCut(plan, formatPlanLabel(plan, plans, t)),
       }))}
     />
   );
@@ -51,7 +51,7 @@ export function PlanChips({ plans, value, onChange }: PlanChipsProps): ReactElem
           {...choiceProps}
           options={plans.map((plan) => ({
             value: plan.key,
-            label: markIfCut(plan, formatProfileTitle(plan.profile, t)),
+            label: addCheckMarkIfCut(plan, formatProfileTitle(plan.profile, t)),
             description: joinDetails([
               plan.color,
               t('cutting.summary.cutProgress', {

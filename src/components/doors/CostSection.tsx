@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatPrice } from '../../hooks/useFormatMoney';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Project } from '../../services/api/records';
 import type { PricedLine } from '../../services/calculation/pricing';
-import { formatMoney, formatPlainDecimal } from '../../utils';
+import { calculateSetProfit } from '../../services/calculation/pricing';
+import { formatPlainDecimal } from '../../utils';
 import { MissingPricesNotice } from '../quote/MissingPricesNotice';
 import { AmountRow, RowGroup, Section } from '../ui';
 
@@ -19,8 +21,9 @@ export function CostSection({
 }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const formatPrice = useFormatPrice();
   const { door, components, cost, price, amount, isBelowCost, missingPrices } = line;
-  const profit = price === null || cost === null ? null : price - cost;
+  const profit = calculateSetProfit(line);
 
   function renderRow(label: string, value: number | null, isTotal = false): ReactElement {
     const hasWarning = value === null || value < 0;
@@ -28,7 +31,7 @@ export function CostSection({
       <AmountRow
         key={label}
         label={label}
-        value={value === null ? t('projects.priceMissing') : formatMoney(value, language)}
+        value={formatPrice(value)}
         color={hasWarning ? 'warning' : undefined}
         isTotal={isTotal}
       />

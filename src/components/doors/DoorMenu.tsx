@@ -24,7 +24,7 @@ export function DoorMenu({ door, doors, project }: DoorMenuProps): ReactElement 
   const isInProduction = useIsInProduction(project);
   const { label, widthMm, heightMm } = door;
 
-  async function duplicate(): Promise<void> {
+  async function openDuplicate(): Promise<void> {
     const copy = await duplicateDoor(door, doors);
     router.replace(`/projects/${project.id}/doors/${copy.id}`);
     const message = t('doors.result.duplicated', { label: copy.label, sourceLabel: label });
@@ -56,7 +56,7 @@ export function DoorMenu({ door, doors, project }: DoorMenuProps): ReactElement 
       title={label}
       subtitle={door.snapshot.modelName}
       actions={[
-        { label: t('common.duplicate'), icon: Copy, onPress: duplicate },
+        { label: t('common.duplicate'), icon: Copy, onPress: openDuplicate },
         { label: t('common.delete'), icon: Trash, onPress: confirmDeletion, isDestructive: true },
       ]}
     />

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { DoorFormValues } from '../../services/doors/formSchema';
+import { PRICE_MODES, type DoorFormValues } from '../../services/doors/formSchema';
 import { FormNumberField, FormSegmentedControl, Row } from '../ui';
 import type { DoorFormControl } from './useDoorForm';
-
-const PRICE_MODES = ['margin', 'perSet', 'perM2'] as const;
 
 interface PriceFieldsProps {
   form: DoorFormControl;

@@ -4,25 +4,25 @@ import { useFormatFormulaError } from '../../hooks/useFormatFormulaError';
 import type { DoorError } from '../../services/calculation/door';
 import { MAX_DOOR_QUANTITY } from '../../services/limits';
 
-/** Returns a function that words a door's error, with the name of its field or part. */
+/** Returns a function that formats a door's error, with the name of its field or part. */
 export function useDoorErrorText(): (error: DoorError) => string {
   const { t } = useTranslation();
   const formatFormulaError = useFormatFormulaError();
-  const describe = (name: string, message: string): string =>
+  const formatNamedError = (name: string, message: string): string =>
     t('doors.form.fieldError', { name, message });
 
   return (error) => {
     switch (error.code) {
       case 'widthOutOfRange':
-        return describe(t('doors.form.widthName'), t('doors.errors.range', error));
+        return formatNamedError(t('doors.form.widthName'), t('doors.errors.range', error));
       case 'heightOutOfRange':
-        return describe(t('doors.form.heightName'), t('doors.errors.range', error));
+        return formatNamedError(t('doors.form.heightName'), t('doors.errors.range', error));
       case 'parameterOutOfRange':
-        return describe(error.label || error.name, t('doors.errors.range', error));
+        return formatNamedError(error.label || error.name, t('doors.errors.range', error));
       case 'quantityOutOfRange':
         return t('doors.errors.quantityOutOfRange', { maximum: MAX_DOOR_QUANTITY });
       case 'formula':
-        return describe(
+        return formatNamedError(
           error.partName ?? t('doors.errors.layout'),
           formatFormulaError(error.error),
         );
@@ -39,7 +39,7 @@ export function useDoorErrorText(): (error: DoorError) => string {
   };
 }
 
-/** Returns a function that words a door's errors, as a bulleted list when there are several. */
+/** Returns a function that formats a door's errors, as a bulleted list when there are several. */
 export function useDoorErrorListText(): (errors: readonly DoorError[]) => string {
   const getErrorText = useDoorErrorText();
   return (errors) =>

@@ -22,6 +22,7 @@ import {
   Button,
   FormNumberField,
   FormTextField,
+  Note,
   Row,
   Screen,
   Section,
@@ -30,7 +31,6 @@ import {
   useZodForm,
 } from '../ui';
 import { ModelStrip } from './ModelStrip';
-import { Note } from './Note';
 import { PriceFields } from './PriceFields';
 
 /** Shows a system from the library or from a file, takes its missing prices and imports it. */

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useLibrarySystems } from '../../hooks/useLibrary';
 import { QueryState } from '../sync/QueryState';
-import { ListRow, RowGroup, Screen, Section } from '../ui';
+import { ListRow, Note, RowGroup, Screen, Section } from '../ui';
 import { LibrarySystemCard } from './LibrarySystemCard';
-import { Note } from './Note';
 
 const GROUPS = [
   { key: 'ready', isTemplate: false },

@@ -27,7 +27,7 @@ export function LayoutTab({ preview, onChange }: EditorTabProps): ReactElement {
     onChange({ layout: { ...layout, ...changes } });
   }
 
-  function describeSplit(expression: string): PositionDraft {
+  function createSplitDraft(expression: string): PositionDraft {
     return {
       title: t('models.layout.transomSplit'),
       hint: t('models.layout.transomSplitHint'),
@@ -37,7 +37,7 @@ export function LayoutTab({ preview, onChange }: EditorTabProps): ReactElement {
   }
 
   /** An `index` past the last mullion adds one. */
-  function describeMullion(index: number): PositionDraft {
+  function createMullionDraft(index: number): PositionDraft {
     return {
       title: t('models.layout.mullion', { number: index + 1 }),
       hint: t('models.layout.mullionHint'),
@@ -54,7 +54,7 @@ export function LayoutTab({ preview, onChange }: EditorTabProps): ReactElement {
   }
 
   function toggleTransom(hasTransom: boolean): void {
-    if (hasTransom) setDraft(describeSplit(parameters[0]?.name ?? ''));
+    if (hasTransom) setDraft(createSplitDraft(parameters[0]?.name ?? ''));
     else changeLayout({ transomSplitExpr: null, transomMullionExprs: [] });
   }
 
@@ -102,9 +102,9 @@ export function LayoutTab({ preview, onChange }: EditorTabProps): ReactElement {
           onChange={toggleTransom}
         />
         {transomSplitExpr !== null &&
-          renderPosition(describeSplit(transomSplitExpr), preview.heightMm)}
+          renderPosition(createSplitDraft(transomSplitExpr), preview.heightMm)}
         {mullions.map((_, index) =>
-          renderPosition(describeMullion(index), preview.widthMm, () =>
+          renderPosition(createMullionDraft(index), preview.widthMm, () =>
             changeLayout({
               transomMullionExprs: mullions.filter((__, otherIndex) => otherIndex !== index),
             }),
@@ -115,7 +115,7 @@ export function LayoutTab({ preview, onChange }: EditorTabProps): ReactElement {
             icon={Plus}
             color="primary"
             title={t('models.layout.addMullion')}
-            onPress={() => setDraft(describeMullion(mullions.length))}
+            onPress={() => setDraft(createMullionDraft(mullions.length))}
           />
         )}
       </RowGroup>

@@ -20,7 +20,7 @@ import { ValuesTab } from './ValuesTab';
 export function ModelEditor({ openedModel }: { openedModel: OpenedModel }): ReactElement {
   const { t } = useTranslation();
   const storedModel = useCatalog().models[openedModel.model.id];
-  const { isDeleting, getActions, describeRecord } = useLifecycleActions();
+  const { isDeleting, getActions, createLifecycleItem } = useLifecycleActions();
   const { form, preview, tab, setTab, testSize, setTestSize, changeModel, saveModel, leaveEditor } =
     useModelEditor(openedModel);
   const { model, system } = preview;
@@ -38,7 +38,7 @@ export function ModelEditor({ openedModel }: { openedModel: OpenedModel }): Reac
           icon: Copy,
           onPress: () => router.navigate({ pathname: '/models/new', params: { copyOf: model.id } }),
         },
-        ...getActions({ ...describeRecord('models', storedModel), onDeleted: leaveEditor }),
+        ...getActions({ ...createLifecycleItem('models', storedModel), onDeleted: leaveEditor }),
       ]}
     />
   );

@@ -3,10 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLanguage } from '../../hooks/useLanguage';
+import { useFormatPrice } from '../../hooks/useFormatMoney';
 import { useIsPending } from '../../hooks/useSyncStatus';
 import type { Door } from '../../services/api/records';
-import { formatMoney } from '../../utils';
 import { DoorElevation } from '../drawing';
 import {
   Column,
@@ -32,7 +31,7 @@ interface DoorRowProps {
 export const DoorRow = memo(function DoorRow(props: DoorRowProps): ReactElement {
   const { door, price, materialsText } = props;
   const { t } = useTranslation();
-  const language = useLanguage();
+  const formatPrice = useFormatPrice();
   const styles = useStyles();
   const isPending = useIsPending(door.id);
   return (
@@ -61,7 +60,7 @@ export const DoorRow = memo(function DoorRow(props: DoorRowProps): ReactElement 
               color={price === null ? 'warning' : 'text'}
               style={styles.price}
             >
-              {price === null ? t('projects.priceMissing') : formatMoney(price, language)}
+              {formatPrice(price)}
             </Text>
           )}
         </Row>

@@ -5,11 +5,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useLanguage } from '../../hooks/useLanguage';
+import { useFormatPrice } from '../../hooks/useFormatMoney';
 import { useIsPending } from '../../hooks/useSyncStatus';
 import type { Project, ProjectStatus } from '../../services/api/records';
 import { calculateProjectTotals } from '../../services/calculation/pricing';
-import { formatMoney, joinDetails } from '../../utils';
+import { joinDetails } from '../../utils';
 import { DoorElevation } from '../drawing';
 import { Badge, Card, Column, PendingMark, Row, Text, type Tone } from '../ui';
 
@@ -39,7 +39,7 @@ export const ProjectCard = memo(function ProjectCard({
   vatPct,
 }: ProjectCardProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const formatPrice = useFormatPrice();
   const isPending = useIsPending(project.id);
   const totals = calculateProjectTotals({ subtotal: project.subtotal, project, vatPct });
   const setCountText =
@@ -77,7 +77,7 @@ export const ProjectCard = memo(function ProjectCard({
             </Text>
           </Row>
           <Text variant="subheading" tabular color={totals ? 'text' : 'warning'}>
-            {totals ? formatMoney(totals.total, language) : t('projects.priceMissing')}
+            {formatPrice(totals?.total ?? null)}
           </Text>
         </Column>
       </Row>

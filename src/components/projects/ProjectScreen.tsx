@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +10,7 @@ import { DoorDraftBanner } from '../doors/DoorDraftBanner';
 import { MissingPricesNotice } from '../quote/MissingPricesNotice';
 import { RecalculateBanner } from '../recalculate/RecalculateBanner';
 import { Button, Column, EmptyState, GroupedRow, List, Screen, SectionHeader } from '../ui';
+import { createAddDoorAction } from './createAddDoorAction';
 import { DoorRow } from './DoorRow';
 import { ProjectGate } from './ProjectGate';
 import { ProjectMenu } from './ProjectMenu';
@@ -72,13 +71,7 @@ function ProjectDetail({ project, doors }: ProjectProps): ReactElement {
       subtitle={joinDetails([project.client, t(`projects.status.${project.status}`)])}
       actions={<ProjectMenu project={project} doors={doors} />}
       body={hasDoors ? 'fixed' : 'scroll'}
-      footer={
-        <Button
-          icon={Plus}
-          label={t('projects.detail.addDoor')}
-          onPress={() => router.navigate(`/projects/${project.id}/pick-model`)}
-        />
-      }
+      footer={<Button {...createAddDoorAction(project.id, t)} />}
     >
       {hasDoors ? (
         <DoorList project={project} doors={doors} />

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatAmount } from '../../hooks/useFormatMoney';
 import type { CostComponents } from '../../services/calculation/pricing';
 import { Column, radius, Row, spacing, Text, useTheme } from '../ui';
-import { useFormatAmount } from './useFormatAmount';
 
 const SEGMENT_NAMES = ['profiles', 'glass', 'accessories', 'labour', 'margin'] as const;
 

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatAmount } from '../../hooks/useFormatMoney';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { ProjectPricing } from '../../hooks/useProjectPricing';
 import { useQuoteEdits } from '../../hooks/useQuoteEdits';
@@ -13,7 +14,6 @@ import { createDiscountSchema } from '../../services/forms/quoteSchemas';
 import { Button, Column, FormNumberField, FormSegmentedControl, Sheet, useZodForm } from '../ui';
 import { DetailRow } from './DetailRow';
 import { getProfitColor } from './getProfitColor';
-import { useFormatAmount } from './useFormatAmount';
 
 const MODES = ['amount', 'percent', 'agreedTotal'] as const;
 const NUMBER_KINDS = { amount: 'money', percent: 'percent', agreedTotal: 'money' } as const;

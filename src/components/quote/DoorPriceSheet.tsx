@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatAmount } from '../../hooks/useFormatMoney';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useQuoteEdits } from '../../hooks/useQuoteEdits';
 import type { Door } from '../../services/api/records';
@@ -10,7 +11,7 @@ import {
   getBilledAreaM2,
   type PricedLine,
 } from '../../services/calculation/pricing';
-import { toFormValues } from '../../services/doors/formSchema';
+import { PRICE_MODES, toFormValues } from '../../services/doors/formSchema';
 import { doorPriceSchema } from '../../services/forms/quoteSchemas';
 import { formatDecimal, formatPlainDecimal, formatSize, joinDetails } from '../../utils';
 import {
@@ -26,9 +27,6 @@ import {
   useZodForm,
 } from '../ui';
 import { DetailRow } from './DetailRow';
-import { useFormatAmount } from './useFormatAmount';
-
-const MODES = ['margin', 'perSet', 'perM2'] as const;
 
 interface DoorPriceSheetProps {
   line: PricedLine<Door>;
@@ -85,7 +83,7 @@ export function DoorPriceSheet({
         name="priceOverride.mode"
         label={t('quote.price.mode')}
         showsLabel={false}
-        options={MODES.map((value) => ({ value, label: t(`quote.price.modes.${value}`) }))}
+        options={PRICE_MODES.map((value) => ({ value, label: t(`quote.price.modes.${value}`) }))}
       />
       {mode === 'margin' && (
         <Text color="textMuted">

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useFormatPrice } from '../../hooks/useFormatMoney';
 import type { QuoteLine } from '../../services/api/records';
 import { DoorElevation } from '../drawing';
 import { Column, Row, spacing, Text } from '../ui';
-import { useFormatAmount } from './useFormatAmount';
 
 const THUMBNAIL_SIZE = 40;
 
@@ -19,7 +19,7 @@ interface LineSummaryProps extends Pick<QuoteLine, 'label' | 'modelName' | 'elev
 /** A line as the client sees it, in the live quote and in a saved revision. */
 export function LineSummary(props: LineSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   const { label, modelName, elevation, qty: count, unitPrice, amount } = props;
   return (
     <Row gap="md" style={styles.row}>
@@ -36,7 +36,7 @@ export function LineSummary(props: LineSummaryProps): ReactElement {
           <Text variant="caption" color="textMuted" tabular style={styles.quantity}>
             {unitPrice === null
               ? t('projects.setCount', { count })
-              : t('quote.setsAtPrice', { count, price: formatAmount(unitPrice) })}
+              : t('quote.setsAtPrice', { count, price: formatPrice(unitPrice) })}
           </Text>
           <Text
             weight="semibold"
@@ -44,7 +44,7 @@ export function LineSummary(props: LineSummaryProps): ReactElement {
             tabular
             style={styles.amount}
           >
-            {amount === null ? t('projects.priceMissing') : formatAmount(amount)}
+            {formatPrice(amount)}
           </Text>
         </Row>
         {props.children}

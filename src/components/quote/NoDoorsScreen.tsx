@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Project } from '../../services/api/records';
+import { createAddDoorAction } from '../projects/createAddDoorAction';
 import { SampleDoor } from '../projects/SampleDoor';
 import { EmptyState, Screen } from '../ui';
 import { RevisionList } from './RevisionList';
@@ -23,11 +22,7 @@ export function NoDoorsScreen({
         illustration={<SampleDoor height={200} />}
         title={t('quote.empty.title')}
         message={t('quote.empty.message')}
-        action={{
-          label: t('projects.detail.addDoor'),
-          icon: Plus,
-          onPress: () => router.navigate(`/projects/${project.id}/pick-model`),
-        }}
+        action={createAddDoorAction(project.id, t)}
       />
       <RevisionList projectId={project.id} />
     </Screen>

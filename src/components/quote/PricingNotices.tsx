@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatAmount } from '../../hooks/useFormatMoney';
 import type { ProjectPricing } from '../../hooks/useProjectPricing';
 import { MAX_AMOUNT_VND } from '../../services/limits';
 import { Banner } from '../ui';
 import { MissingPricesNotice } from './MissingPricesNotice';
-import { useFormatAmount } from './useFormatAmount';
 
 /** Says why a total or a cost is unknown. */
 export function PricingNotices({

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatAmount } from '../../hooks/useFormatMoney';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useMaterials } from '../../hooks/useMaterials';
 import type { ProjectPricing } from '../../hooks/useProjectPricing';
@@ -20,7 +21,6 @@ import { Button, Card, Column, Divider, Icon, Row, spacing, Stat, Text } from '.
 import { CostBar } from './CostBar';
 import { DetailRow } from './DetailRow';
 import { getProfitColor } from './getProfitColor';
-import { useFormatAmount } from './useFormatAmount';
 
 interface ProfitCardProps extends ProjectPricing {
   project: Project;
@@ -48,7 +48,7 @@ function PurchaseRows({
   );
 }
 
-/** A new workshop's labour rate is 0, which would understate every cost without a word. */
+/** A new workshop's labour rate is 0, which would otherwise understate every cost silently. */
 function NoLabourRow(): ReactElement {
   const { t } = useTranslation();
   return (

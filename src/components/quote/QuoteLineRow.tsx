@@ -6,14 +6,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatAmount } from '../../hooks/useFormatMoney';
 import { useLanguage } from '../../hooks/useLanguage';
-import { getBilledAreaM2, type PricedLine, sumAmounts } from '../../services/calculation/pricing';
+import {
+  calculateSetProfit,
+  getBilledAreaM2,
+  type PricedLine,
+  sumAmounts,
+} from '../../services/calculation/pricing';
 import { formatDecimal } from '../../utils';
 import { Badge, Button, Column, Icon, Row, spacing, Touchable } from '../ui';
 import { DetailRow } from './DetailRow';
 import { getProfitColor } from './getProfitColor';
 import { LineSummary } from './LineSummary';
-import { useFormatAmount } from './useFormatAmount';
 
 interface QuoteLineRowProps {
   line: PricedLine;
@@ -29,9 +34,9 @@ function LineDetails({
   const { t } = useTranslation();
   const language = useLanguage();
   const formatAmount = useFormatAmount();
-  const { door, cost, price } = line;
+  const { door, price } = line;
   const { profiles, glass, accessories, labour } = line.components;
-  const margin = price === null || cost === null ? null : price - cost;
+  const margin = calculateSetProfit(line);
   const areaRate =
     door.priceOverride?.mode === 'perM2' &&
     t('quote.line.perM2', {

@@ -3,10 +3,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatAmount } from '../../hooks/useFormatMoney';
 import { useProjectContents } from '../../hooks/useProjectContents';
 import { formatTimestamp } from '../../services/documents';
 import { ListRow, RowGroup, Section } from '../ui';
-import { useFormatAmount } from './useFormatAmount';
 
 /** A project's exported quotes, newest first. */
 export function RevisionList({ projectId }: { projectId: string }): ReactElement | null {

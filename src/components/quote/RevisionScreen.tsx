@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { type DocumentFile, useDocumentFile } from '../../hooks/useDocumentFile';
+import { useFormatAmount } from '../../hooks/useFormatMoney';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { QuoteRevision } from '../../services/api/records';
 import { formatTimestamp, listQuoteTotalRows } from '../../services/documents';
@@ -24,7 +25,6 @@ import {
 } from '../ui';
 import { LineSummary } from './LineSummary';
 import { TotalFooter } from './TotalFooter';
-import { useFormatAmount } from './useFormatAmount';
 
 function SavedQuote({ revision }: { revision: QuoteRevision }): ReactElement {
   const { t } = useTranslation();

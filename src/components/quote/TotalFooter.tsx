@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useFormatPrice } from '../../hooks/useFormatMoney';
 import { Button, type ButtonProps, Row, Stat } from '../ui';
-import { useFormatAmount } from './useFormatAmount';
 
 /** The button moves under a total that is too long to share its line. */
 export function TotalFooter({
@@ -14,12 +14,12 @@ export function TotalFooter({
   action: ButtonProps;
 }): ReactElement {
   const { t } = useTranslation();
-  const formatAmount = useFormatAmount();
+  const formatPrice = useFormatPrice();
   return (
     <Row wrap gap="md">
       <Stat
         label={t('quote.total')}
-        value={total === null ? t('projects.priceMissing') : formatAmount(total)}
+        value={formatPrice(total)}
         color={total === null ? 'warning' : 'text'}
       />
       <Button {...action} style={styles.action} />

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatAmount } from '../../hooks/useFormatMoney';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { ProjectPricing } from '../../hooks/useProjectPricing';
 import { useQuoteEdits } from '../../hooks/useQuoteEdits';
@@ -11,7 +12,6 @@ import { useWorkshop } from '../../hooks/useWorkshop';
 import type { Discount, Project } from '../../services/api/records';
 import { formatPlainDecimal } from '../../utils';
 import { AmountRow, Icon, ListRow, RowGroup, Switch, Touchable } from '../ui';
-import { useFormatAmount } from './useFormatAmount';
 
 interface TotalsCardProps extends ProjectPricing {
   project: Project;

@@ -88,7 +88,7 @@ function Recalculation({ project }: { project: Project }): ReactElement {
     setKeptDoorIds(new Set(isKept ? [...otherIds, doorId] : otherIds));
   }
 
-  async function recalculate(): Promise<void> {
+  async function saveRecalculation(): Promise<void> {
     if (isInProduction && resizedDoors.length > 0) {
       const labels = resizedDoors.map(({ door }) => door.label).join(', ');
       const isConfirmed = await confirm({
@@ -113,7 +113,7 @@ function Recalculation({ project }: { project: Project }): ReactElement {
           label={t('recalculate.action')}
           isLoading={!isCurrent}
           disabled={isCurrent && updatedDoors.length === 0}
-          onPress={recalculate}
+          onPress={saveRecalculation}
         />
       }
     >

@@ -2,9 +2,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '../../hooks/useLanguage';
+import { useFormatPrice } from '../../hooks/useFormatMoney';
 import type { CatalogChange } from '../../services/calculation/door';
-import { formatMoney } from '../../utils';
 import { Badge, Button, Card, Column, Divider, Icon, Row, Stat, Text } from '../ui';
 import { describeChange } from './describeChanges';
 
@@ -60,9 +59,7 @@ export function RecalculationSummary({
   invalidDoorCount,
 }: RecalculationSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const formatTotal = (total: number | null): string =>
-    total === null ? t('projects.priceMissing') : formatMoney(total, language);
+  const formatPrice = useFormatPrice();
   const difference = oldTotal === null || newTotal === null ? null : newTotal - oldTotal;
 
   return (
@@ -71,23 +68,18 @@ export function RecalculationSummary({
         variant="subheading"
         color="textMuted"
         label={t(includesVat ? 'recalculate.oldTotalWithVat' : 'recalculate.oldTotal')}
-        value={formatTotal(oldTotal)}
+        value={formatPrice(oldTotal)}
       />
-      <Stat variant="display" label={t('recalculate.newTotal')} value={formatTotal(newTotal)} />
+      <Stat variant="display" label={t('recalculate.newTotal')} value={formatPrice(newTotal)} />
       <Row wrap>
         {difference === 0 && <Badge label={t('recalculate.sameTotal')} />}
         {difference !== null && difference !== 0 && (
-          <Badge
-            tone="info"
-            label={`${difference > 0 ? '+' : ''}${formatMoney(difference, language)}`}
-          />
+          <Badge tone="info" label={`${difference > 0 ? '+' : ''}${formatPrice(difference)}`} />
         )}
         {profitDecrease > 0 && (
           <Badge
             tone="warning"
-            label={t('recalculate.profitDecrease', {
-              amount: formatMoney(profitDecrease, language),
-            })}
+            label={t('recalculate.profitDecrease', { amount: formatPrice(profitDecrease) })}
           />
         )}
         {resizedDoorCount > 0 ? (

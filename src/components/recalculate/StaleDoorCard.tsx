@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useLanguage } from '../../hooks/useLanguage';
+import { useFormatPrice } from '../../hooks/useFormatMoney';
 import type { Door } from '../../services/api/records';
 import type { StaleDoor } from '../../services/calculation/door';
-import { formatMoney, formatSize, joinDetails } from '../../utils';
+import { formatSize, joinDetails } from '../../utils';
 import { SizeChangeRows } from '../doors/SizeChangeRows';
 import { useDoorErrorListText } from '../doors/useDoorErrorText';
 import { DoorElevation } from '../drawing';
@@ -24,10 +24,8 @@ export function StaleDoorCard(props: StaleDoorCardProps): ReactElement {
   const { staleDoor, oldPrice, newPrice, isKept, onKeptChange } = props;
   const { door, result, errors, sizeChanges, hasStaleLengths } = staleDoor;
   const { t } = useTranslation();
-  const language = useLanguage();
+  const formatPrice = useFormatPrice();
   const getErrorListText = useDoorErrorListText();
-  const formatPrice = (price: number | null): string =>
-    price === null ? t('projects.priceMissing') : formatMoney(price, language);
 
   return (
     <Card>

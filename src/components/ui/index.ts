@@ -16,6 +16,7 @@ export { AmountRow, KeyValueRow, Stat } from './KeyValueRow';
 export { List } from './List';
 export { ListRow } from './ListRow';
 export { LoadingState } from './LoadingState';
+export { Note } from './Note';
 export { NumberField } from './NumberField';
 export { PictureField } from './PictureField';
 export { ProgressBar } from './ProgressBar';

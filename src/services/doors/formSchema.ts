@@ -12,6 +12,8 @@ import {
 } from '../forms';
 import { MAX_DOOR_QUANTITY, MAX_DOOR_SIZE_MM, MAX_NOTE_LENGTH } from '../limits';
 
+export const PRICE_MODES = ['margin', 'perSet', 'perM2'] as const;
+
 const MAX_DOOR_AREA_M2 = (MAX_DOOR_SIZE_MM / 1000) ** 2;
 
 // calculateDoor checks the ranges, so that a range error and its part errors show together.

@@ -10,6 +10,11 @@ export { isMissingFromCatalog } from './missingPrices';
 export { calculateSetPrice, estimateDoorPrice } from './priceDoor';
 export { priceDoors, priceLine, sumLines } from './priceDoors';
 export { calculateBarCost } from './profilePrice';
-export { calculateMarkupPct, calculateProfit, calculateProfitAfterPurchase } from './profit';
+export {
+  calculateMarkupPct,
+  calculateProfit,
+  calculateProfitAfterPurchase,
+  calculateSetProfit,
+} from './profit';
 export { calculateProjectTotals, type ProjectTotals } from './totals';
 export type { CostComponents, DoorPricing, MissingPrice, PricedDoors, PricedLine } from './types';

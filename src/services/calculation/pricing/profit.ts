@@ -1,7 +1,7 @@
 import { roundHalfUp, toFraction } from '../../../utils';
 import { sumAmounts } from './amounts';
 import type { ProjectTotals } from './totals';
-import type { PricedDoors } from './types';
+import type { DoorPricing, PricedDoors } from './types';
 
 interface ProfitInput {
   pricing: Pick<PricedDoors, 'components'>;
@@ -28,6 +28,14 @@ export function calculateProfit(input: ProfitInput): number | null {
     ...input,
     purchaseCost: input.pricing.components.profiles,
   });
+}
+
+/** Returns the profit on one set of a door. */
+export function calculateSetProfit({
+  price,
+  cost,
+}: Pick<DoorPricing, 'price' | 'cost'>): number | null {
+  return price === null || cost === null ? null : price - cost;
 }
 
 /** Returns `profit` as a markup on `cost`, to one decimal. Null when either is missing or `cost` is 0. */

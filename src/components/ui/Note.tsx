@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing, Text } from '../ui';
+import { Text } from './Text';
+import { spacing } from './theme';
 
 /** Muted text between cards, aligned with the section titles. */
 export function Note({ text }: { text: string }): ReactElement {
