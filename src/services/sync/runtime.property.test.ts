@@ -41,7 +41,7 @@ async function runSteps(steps, check) {
     reconnect: () => device.reconnect(),
     loseReply: () => loseNextReply(device),
     flush: () => device.workspace.flush(),
-    restart,
+    restart: restartDevice,
     async killDuringFlush({ writeCount }) {
       await device.reconnect();
       device.writeCountUntilKill = writeCount;
