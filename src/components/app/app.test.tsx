@@ -2,13 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, pressControl, typeText } from '../../../dev/testing/screenActions';
 import * as projectFilter from '../../services/projects/filterProjects';
 
-const WAIT = { timeout: 20_000 };
-const pressButton = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }, WAIT));
-const typeText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, WAIT), text);
 const listNames = (workshop) => workshop.list('projects').map(({ name }) => name);
 const goOffline = ({ fakeApi }) => (fakeApi.switches.isOffline = true);
 
@@ -20,8 +16,8 @@ it('creates one project on a double tap of Save', async () => {
   const saveButton = screen.getByRole('button', { name: 'Save' });
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
-  await screen.findByText('Add door', {}, WAIT);
-  await waitFor(() => expect(listNames(workshop)).toEqual(['Test project', 'Nhà 12/3']), WAIT);
+  await screen.findByText('Add door');
+  await waitFor(() => expect(listNames(workshop)).toEqual(['Test project', 'Nhà 12/3']));
 });
 
 it('asks before a back navigation drops typed text', async () => {
@@ -38,7 +34,7 @@ it('says so and keeps the form when storage is full', async () => {
   await typeText('Project name', 'Nhà 12/3');
   jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Disk full.'));
   await pressButton('Save');
-  await screen.findByText(/^Not saved/, {}, WAIT);
+  await screen.findByText(/^Not saved/);
   expect(screen.getByLabelText('Project name')).toHaveDisplayValue('Nhà 12/3');
 });
 
@@ -48,19 +44,16 @@ it('restores a deleted project on Undo', async () => {
   await pressButton('Delete');
   await screen.findByText('Delete “Test project”?');
   await pressButton('Delete');
-  await waitFor(() => expect(listNames(workshop)).toEqual([]), WAIT);
+  await waitFor(() => expect(listNames(workshop)).toEqual([]));
   await pressButton('Undo');
-  await waitFor(() => expect(listNames(workshop)).toEqual(['Test project']), WAIT);
+  await waitFor(() => expect(listNames(workshop)).toEqual(['Test project']));
 });
 
 it('saves a labour rate typed with a separator and a currency sign', async () => {
   const { workshop } = await renderApp({ location: '/settings/pricing' });
   await typeText('Labour per m²', '185.000đ');
   await pressButton('Save');
-  await waitFor(
-    () => expect(workshop.list('workshop')).toMatchObject([{ labourPerM2: 185_000 }]),
-    WAIT,
-  );
+  await waitFor(() => expect(workshop.list('workshop')).toMatchObject([{ labourPerM2: 185_000 }]));
 });
 
 it('warns about unsent edits before signing out', async () => {
@@ -76,13 +69,13 @@ it('warns about unsent edits before signing out', async () => {
 it('switches to Vietnamese in Settings', async () => {
   await renderApp({ location: '/settings' });
   await pressButton(/^Language/);
-  fireEvent.press(await screen.findByRole('radio', { name: 'Tiếng Việt' }));
+  await pressControl('radio', 'Tiếng Việt');
   expect(await screen.findByText('Ngôn ngữ')).toBeTruthy();
 });
 
 it('returns to Sign-in when the server answers 401', async () => {
   await renderApp({ prepare: ({ fakeApi }) => (fakeApi.switches.forcedStatus = 401) });
-  expect(await screen.findByText(/^Please sign in again/, {}, WAIT)).toBeTruthy();
+  expect(await screen.findByText(/^Please sign in again/)).toBeTruthy();
 });
 
 it('offers a restart after a render error, and keeps the queued edit', async () => {

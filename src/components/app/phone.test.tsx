@@ -9,13 +9,13 @@ import {
 
 import { buildCalculatedDoor } from '../../../dev/testing/calculatedDoors';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/screenActions';
 import { darkTheme, spacing } from '../ui';
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const FRAME = { x: 0, y: 0, width: 390, height: 844 };
 const KEYBOARD_TOP = 500;
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const findHostViews = (type) => screen.UNSAFE_root.findAll((node) => node.type === type);
 
 /** Returns the nearest ancestor of `element` whose style has `styleName`. */

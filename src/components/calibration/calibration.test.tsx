@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getLibraryModel, loadLibrary } from '../../../dev/library/loadLibrary';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/screenActions';
 
 const library = loadLibrary('en');
 
@@ -22,10 +23,6 @@ async function reviewSample(textsByLabel) {
     fireEvent.changeText(await screen.findByLabelText(label), text);
   }
   await pressButton('See the cut list');
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 const SIZE = { 'Width (mm)': '1400', 'Height (mm)': '2100' };

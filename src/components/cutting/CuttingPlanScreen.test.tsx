@@ -1,36 +1,28 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildDoor, buildProfile, buildWorkshop } from '../../../dev/testing/factories';
 import { buildDoorWithPieces } from '../../../dev/testing/planning';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { FakeApiError } from '../../../dev/fakeApi/http';
+import { pressButton, pressControl } from '../../../dev/testing/screenActions';
 
-const TIMEOUT = { timeout: 10_000 };
 const TEN_BAR_DOOR = buildDoorWithPieces('D1', [[2990, 20]]);
 
 function renderPlan(records, prepare) {
   return renderApp({ location: '/projects/project-1/cutting', records, prepare });
 }
 
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }, TIMEOUT));
-}
-
-function findText(text) {
-  return screen.findByText(text, {}, TIMEOUT);
-}
-
 test('lists each bar with its offcut and yield', async () => {
   await renderPlan({ doors: [buildDoor()] });
 
-  expect(await findText('Offcut 785 mm · 86.7%')).toBeOnTheScreen();
+  expect(await screen.findByText('Offcut 785 mm · 86.7%')).toBeOnTheScreen();
   expect(screen.getByText('Offcut 4795 mm · 20.0%')).toBeOnTheScreen();
 });
 
 test('stores the plan on the server once', async () => {
   const { workshop } = await renderPlan({ doors: [buildDoor()] });
 
-  await findText('Fewest bars possible');
+  await screen.findByText('Fewest bars possible');
 
   await waitFor(() => expect(workshop.list('cutPlans')).toMatchObject([{ sequence: 1 }]));
 });
@@ -38,7 +30,7 @@ test('stores the plan on the server once', async () => {
 test('offers to add a door to an empty project', async () => {
   await renderPlan({ doors: [] });
 
-  expect(await findText('Nothing to cut yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing to cut yet')).toBeOnTheScreen();
 });
 
 test('flags an oversize piece in an alert', async () => {
@@ -47,7 +39,7 @@ test('flags an oversize piece in an alert', async () => {
     doors: [buildDoor({ heightMm: 5900 })],
   });
 
-  expect(await findText('D1 · Jamb 5900 mm ×2')).toBeOnTheScreen();
+  expect(await screen.findByText('D1 · Jamb 5900 mm ×2')).toBeOnTheScreen();
 });
 
 test('points to another color that has an oversize piece', async () => {
@@ -58,9 +50,9 @@ test('points to another color that has an oversize piece', async () => {
     ],
   });
 
-  await press('button', 'Show');
+  await pressButton('Show');
 
-  expect(await findText('D2 · Rail 6001 mm ×1')).toBeOnTheScreen();
+  expect(await screen.findByText('D2 · Rail 6001 mm ×1')).toBeOnTheScreen();
 });
 
 test('opens a plan from the list of all profiles', async () => {
@@ -69,10 +61,10 @@ test('opens a plan from the list of all profiles', async () => {
   );
   await renderPlan({ doors });
 
-  await press('button', 'All profiles');
-  await press('radio', /Grey · 0 of 3 cut/);
+  await pressButton('All profiles');
+  await pressControl('radio', /Grey · 0 of 3 cut/);
 
-  expect(await findText('0 of 3 cut')).toBeOnTheScreen();
+  expect(await screen.findByText('0 of 3 cut')).toBeOnTheScreen();
 });
 
 test('marks a bar as cut with a haptic', async () => {
@@ -81,27 +73,27 @@ test('marks a bar as cut with a haptic', async () => {
     Object.assign(services, { playSuccessHaptic }),
   );
 
-  await press('checkbox', 'Bar 1 cut');
+  await pressControl('checkbox', 'Bar 1 cut');
 
-  expect(await findText('1 of 2 cut')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 2 cut')).toBeOnTheScreen();
   expect(playSuccessHaptic).toHaveBeenCalledTimes(1);
 });
 
 test('undoes a mark from its toast', async () => {
   await renderPlan({ doors: [buildDoor()] });
-  await press('checkbox', 'Bar 1 cut');
+  await pressControl('checkbox', 'Bar 1 cut');
 
-  await press('button', 'Undo');
+  await pressButton('Undo');
 
-  expect(await findText('0 of 2 cut')).toBeOnTheScreen();
+  expect(await screen.findByText('0 of 2 cut')).toBeOnTheScreen();
 });
 
 test('marks one of ten identical bars', async () => {
   await renderPlan({ doors: [TEN_BAR_DOOR] });
 
-  await press('button', 'Mark one more as cut');
+  await pressButton('Mark one more as cut');
 
-  expect(await findText('1 cut · 9 to go')).toBeOnTheScreen();
+  expect(await screen.findByText('1 cut · 9 to go')).toBeOnTheScreen();
 });
 
 test("lists a bar's pieces on a tap, short ones included", async () => {
@@ -111,34 +103,36 @@ test("lists a bar's pieces on a tap, short ones included", async () => {
   ]);
   await renderPlan({ doors: [door] });
 
-  await press('button', /^Bar 1: 5800 \+ 60 \+ 60/);
+  await pressButton(/^Bar 1: 5800 \+ 60 \+ 60/);
 
-  expect(await findText('60')).toBeOnTheScreen();
+  expect(await screen.findByText('60')).toBeOnTheScreen();
 });
 
 test('says so when a re-run finds no better plan', async () => {
   await renderPlan({ doors: [buildDoor()] });
-  await findText('Fewest bars possible');
+  await screen.findByText('Fewest bars possible');
 
-  await press('button', 'Re-run');
+  await pressButton('Re-run');
 
-  expect(await findText('No plan with fewer bars was found. This one stands.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('No plan with fewer bars was found. This one stands.'),
+  ).toBeOnTheScreen();
 });
 
 test("plans again when a colleague's kerf arrives", async () => {
   const { workshop, fakeApi } = await renderPlan({ doors: [buildDoor()] });
-  await findText(/Offcut 785 mm/);
+  await screen.findByText(/Offcut 785 mm/);
 
   workshop.save('workshop', [buildWorkshop({ kerfMm: 10 })]);
   await act(async () => fakeApi.announceRevisions());
 
-  expect(await findText(/Offcut 770 mm/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Offcut 770 mm/)).toBeOnTheScreen();
 });
 
 test('warns while the lengths of a door are out of date', async () => {
   await renderPlan({ doors: [TEN_BAR_DOOR] });
 
-  expect(await findText(/the cut sizes of 1 door are out of date/)).toBeOnTheScreen();
+  expect(await screen.findByText(/the cut sizes of 1 door are out of date/)).toBeOnTheScreen();
 });
 
 test('stops after the server refuses a plan', async () => {
@@ -149,6 +143,6 @@ test('stops after the server refuses a plan', async () => {
     fakeApi.routes['/projects/{projectId}/cutplan'] = { post: refusePlan };
   });
 
-  expect(await findText('Could not save the cutting plan')).toBeOnTheScreen();
+  expect(await screen.findByText('Could not save the cutting plan')).toBeOnTheScreen();
   expect(refusePlan).toHaveBeenCalledTimes(1);
 });

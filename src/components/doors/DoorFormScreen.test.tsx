@@ -5,32 +5,29 @@ import { buildCalculatedDoor, buildModelWithRail } from '../../../dev/testing/ca
 import { buildModel, buildProject, buildRule, buildSystem } from '../../../dev/testing/factories';
 import { buildPlanningSource, storePlans } from '../../../dev/testing/planning';
 import { renderApp } from '../../../dev/testing/renderApp';
-
-const WAIT = { timeout: 20_000 };
+import { pressButton, pressControl, typeText } from '../../../dev/testing/screenActions';
 
 async function openForm(path, options) {
   const setup = await renderApp({ location: `/projects/project-1/doors/${path}`, ...options });
-  await screen.findByLabelText('Width (mm)', {}, WAIT);
+  await screen.findByLabelText('Width (mm)');
   return setup;
 }
 
 const openNewDoor = (options) => openForm('new?modelId=model-1', options);
 const openSavedDoor = (records) =>
   openForm('door-1/edit', { records: { doors: [buildCalculatedDoor()], ...records } });
-const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const expectDoors = (workshop, expected) =>
-  waitFor(() => expect(workshop.list('doors')).toMatchObject(expected), WAIT);
+  waitFor(() => expect(workshop.list('doors')).toMatchObject(expected));
 
-function typeSize(width, height) {
-  typeText('Width (mm)', width);
-  typeText('Height (mm)', height);
+async function typeSize(width, height) {
+  await typeText('Width (mm)', width);
+  await typeText('Height (mm)', height);
 }
 
 describe('a new door', () => {
   it('shows the cut lengths and the price while it is typed', async () => {
     await openNewDoor();
-    typeSize('1200', '2000');
+    await typeSize('1200', '2000');
     expect(await screen.findByRole('listitem', { name: 'Rail' })).toHaveTextContent(/1200×2/);
     expect(screen.getByText('768,000 ₫')).toBeTruthy();
   });
@@ -40,7 +37,7 @@ describe('a new door', () => {
     const { workshop } = await openNewDoor({
       prepare: ({ services }) => Object.assign(services, { playSuccessHaptic }),
     });
-    typeSize('1200', '2000');
+    await typeSize('1200', '2000');
     const saveButton = screen.getByRole('button', { name: 'Save' });
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
@@ -50,26 +47,26 @@ describe('a new door', () => {
 
   it('is followed by a blank door with the next label on "Save and add another"', async () => {
     const { workshop } = await openNewDoor();
-    typeSize('1200', '2000');
+    await typeSize('1200', '2000');
     await pressButton('Save and add another');
     await screen.findByText('V2 · Fixed frame');
     expect(screen.getByLabelText('Width (mm)')).toHaveDisplayValue('');
-    typeSize('900', '2000');
+    await typeSize('900', '2000');
     await pressButton('Save');
     await expectDoors(workshop, [{ label: 'V1' }, { label: 'V2', widthMm: 900, sortIndex: 1 }]);
   });
 
   it('is confirmed with its size and quantity', async () => {
     await openNewDoor();
-    typeSize('1.200', '2000');
-    typeText('Quantity', '3');
+    await typeSize('1.200', '2000');
+    await typeText('Quantity', '3');
     await pressButton('Save');
     expect(await screen.findByText('V1 saved: 1200 × 2000, 3 sets')).toBeTruthy();
   });
 
   it('keeps its input when the device cannot store it', async () => {
     const { services } = await openNewDoor();
-    typeSize('1200', '2000');
+    await typeSize('1200', '2000');
     services.storage.capacity = 0;
     await pressButton('Save');
     expect(await screen.findByText(/Not saved/)).toBeTruthy();
@@ -80,8 +77,8 @@ describe('a new door', () => {
     await openNewDoor({
       records: { models: [buildModel({ rules: [buildRule({ countExpr: '201' })] })] },
     });
-    typeSize('1200', '2000');
-    typeText('Quantity', '999');
+    await typeSize('1200', '2000');
+    await typeText('Quantity', '999');
     await pressButton('Save');
     expect(await screen.findByText(/200,000/)).toBeTruthy();
   });
@@ -100,10 +97,10 @@ describe('a new door', () => {
 describe('a saved door', () => {
   it("keeps what is typed when a colleague's change arrives", async () => {
     const { workshop, fakeApi } = await openSavedDoor();
-    typeText('Height (mm)', '2100');
+    await typeText('Height (mm)', '2100');
     workshop.save('doors', [buildCalculatedDoor({ widthMm: 1300 })]);
     fakeApi.announceRevisions();
-    await screen.findByText('This door was just changed on another phone.', {}, WAIT);
+    await screen.findByText('This door was just changed on another phone.');
     expect(screen.getByLabelText('Width (mm)')).toHaveDisplayValue('1200');
     expect(screen.getByLabelText('Height (mm)')).toHaveDisplayValue('2100');
   });
@@ -121,7 +118,7 @@ describe('a saved door', () => {
       models,
       doors: [buildCalculatedDoor({}, { models })],
     });
-    typeText('H1 (mm)', '1.000');
+    await typeText('H1 (mm)', '1.000');
     await pressButton('Save');
     await expectDoors(workshop, [{ parts: [{ lengthMm: 1600 }, { lengthMm: 2000 }] }]);
     expect(workshop.find('doors', 'door-1').parameters).toEqual({ H1: 1000 });
@@ -132,7 +129,7 @@ describe('a saved door', () => {
     const { workshop } = await openSavedDoor({ models: [buildModel(), otherModel] });
     await pressButton('Label and model');
     await pressButton('Model: Fixed frame');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Narrow frame' }));
+    await pressControl('radio', 'Narrow frame');
     await pressButton('Done');
     await pressButton('Save');
     await expectDoors(workshop, [
@@ -144,7 +141,7 @@ describe('a saved door', () => {
     const { workshop } = await openSavedDoor({
       projects: [buildProject({ status: 'inProduction' })],
     });
-    typeText('Width (mm)', '1190');
+    await typeText('Width (mm)', '1190');
     await pressButton('Save');
     expect(await screen.findByLabelText('Rail: from 1200 to 1190')).toBeTruthy();
     expect(workshop.list('doors')).toMatchObject([{ widthMm: 1200 }]);
@@ -173,14 +170,14 @@ describe('a saved door', () => {
     const planId = cutPlans[0].id;
     const mark = { id: `${planId}:0`, projectId: 'project-1', planId, barIndex: 0, isCut: true };
     await openSavedDoor({ cutPlans, cutMarks: [mark] });
-    typeText('Width (mm)', '1190');
+    await typeText('Width (mm)', '1190');
     await pressButton('Save');
     expect(await screen.findByLabelText('Rail: from 1200 to 1190')).toBeTruthy();
   });
 
   it('can keep its lengths when only the quantity is edited under new formulas', async () => {
     const { workshop } = await openSavedDoor({ models: [buildModelWithRail('W-10')] });
-    typeText('Quantity', '2');
+    await typeText('Quantity', '2');
     await pressButton('Save');
     await pressButton('Save and keep old sizes');
     await expectDoors(workshop, [{ qty: 2, parts: [{ lengthMm: 1200 }, { lengthMm: 2000 }] }]);

@@ -1,23 +1,21 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCalculatedDoor } from '../../../dev/testing/calculatedDoors';
 import { buildProfile } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
-
-const WAIT = { timeout: 20_000 };
+import { pressButton } from '../../../dev/testing/screenActions';
 
 async function openDoor(records = {}) {
   const setup = await renderApp({
     location: '/projects/project-1/doors/door-1',
     records: { ...records, doors: [buildCalculatedDoor({}, records)] },
   });
-  await screen.findByText('Cost breakdown', {}, WAIT);
+  await screen.findByText('Cost breakdown');
   return setup;
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const expectLabels = (workshop, expected) =>
-  waitFor(() => expect(workshop.list('doors').map(({ label }) => label)).toEqual(expected), WAIT);
+  waitFor(() => expect(workshop.list('doors').map(({ label }) => label)).toEqual(expected));
 
 it('shows the lengths of a door without a price, and names what is missing', async () => {
   await openDoor({ profiles: [buildProfile({ price: null })] });

@@ -11,7 +11,7 @@ jest.mock('../models/ModelGrid', () => ({
 
 async function openPicker(records) {
   await renderApp({ location: '/projects/project-1/pick-model', records });
-  await screen.findByText('Choose a model', {}, { timeout: 20_000 });
+  await screen.findByText('Choose a model');
 }
 
 it('leads to the library and the Catalog when no model is active', async () => {

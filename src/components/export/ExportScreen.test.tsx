@@ -5,7 +5,6 @@ import { buildProfile, buildWorkshop } from '../../../dev/testing/factories';
 import { buildDoorWithProfile } from '../../../dev/testing/pricedDoors';
 import { renderApp } from '../../../dev/testing/renderApp';
 
-const WAIT = { timeout: 20_000 };
 const LOGO = 'data:image/png;base64,AAAA';
 const WORKSHOP_WITH_LOGO = buildWorkshop({ logoUri: '/uploads/logo-1' });
 
@@ -18,31 +17,30 @@ function openExport(document, { records = {}, prepare } = {}) {
   });
 }
 
-function findButton(name) {
-  return screen.findByRole('button', { name, disabled: false, busy: false }, WAIT);
+function findEnabledButton(name) {
+  return screen.findByRole('button', { name, disabled: false, busy: false });
 }
 
-async function press(name) {
-  const button = await findButton(name);
+async function pressEnabledButton(name) {
+  const button = await findEnabledButton(name);
   await act(async () => fireEvent.press(button));
 }
 
 async function readCreatedFile({ fileContents }) {
-  await screen.findByText('The PDF is ready', {}, WAIT);
+  await screen.findByText('The PDF is ready');
   return [...fileContents.values()].at(-1);
 }
 
 it('saves one revision for a double tap', async () => {
   const { services, workshop } = await openExport('quote');
-  const button = await findButton('Create PDF');
+  const button = await findEnabledButton('Create PDF');
   await act(async () => {
     fireEvent.press(button);
     fireEvent.press(button);
   });
   await readCreatedFile(services);
-  await waitFor(
-    () => expect(workshop.list('quoteRevisions')).toMatchObject([{ content: { total: 768_000 } }]),
-    WAIT,
+  await waitFor(() =>
+    expect(workshop.list('quoteRevisions')).toMatchObject([{ content: { total: 768_000 } }]),
   );
   expect(services.fileContents.size).toBe(1);
 });
@@ -53,10 +51,10 @@ it('keeps the file shareable after printing fails', async () => {
   await openExport('production', {
     prepare: ({ services }) => Object.assign(services.files, { shareFile, printFile }),
   });
-  await press('Create PDF');
-  await press('Print');
-  await screen.findByText('Could not print. You can still share the file.', {}, WAIT);
-  await press('Share');
+  await pressEnabledButton('Create PDF');
+  await pressEnabledButton('Print');
+  await screen.findByText('Could not print. You can still share the file.');
+  await pressEnabledButton('Share');
   await waitFor(() =>
     expect(shareFile).toHaveBeenCalledWith(
       expect.objectContaining({ mimeType: 'application/pdf' }),
@@ -69,9 +67,9 @@ it('offers a retry, and lists no revision, when the PDF cannot be created', asyn
   await openExport('quote', {
     prepare: ({ services }) => Object.assign(services.files, { createPdf }),
   });
-  await press('Create PDF');
-  await screen.findByText(/^Could not create the PDF/, {}, WAIT);
-  expect(await findButton('Create PDF')).toBeTruthy();
+  await pressEnabledButton('Create PDF');
+  await screen.findByText(/^Could not create the PDF/);
+  expect(await findEnabledButton('Create PDF')).toBeTruthy();
   expect(screen.queryByText('Exported quotes')).toBeNull();
 });
 
@@ -83,7 +81,7 @@ it('prints the cached logo while offline', async () => {
       void images.writeCachedImage('logo-1', LOGO);
     },
   });
-  await press('Create PDF');
+  await pressEnabledButton('Create PDF');
   expect(await readCreatedFile(services)).toContain(`src="${LOGO}"`);
 });
 
@@ -92,18 +90,18 @@ it('says so when it is offline without the logo', async () => {
     records: { workshop: WORKSHOP_WITH_LOGO },
     prepare: ({ fakeApi }) => (fakeApi.switches.isOffline = true),
   });
-  await press('Create PDF');
-  expect(await screen.findByText(/^The file has no logo/, {}, WAIT)).toBeTruthy();
+  await pressEnabledButton('Create PDF');
+  expect(await screen.findByText(/^The file has no logo/)).toBeTruthy();
 });
 
 it('asks before it quotes stale prices', async () => {
   const { services } = await openExport('quote', {
     records: { profiles: [buildProfile({ price: 200_000 })] },
   });
-  await press('Create PDF');
-  await findButton('Recalculate first');
+  await pressEnabledButton('Create PDF');
+  await findEnabledButton('Recalculate first');
   expect(services.fileContents.size).toBe(0);
-  await press('Export the old prices');
+  await pressEnabledButton('Export the old prices');
   expect(await readCreatedFile(services)).toContain('768.000');
 });
 
@@ -111,7 +109,7 @@ it.each(['full', 'production', 'orders'])(
   'blocks the %s document while a length is stale',
   async (kind) => {
     await openExport(kind, { records: { models: [buildModelWithRail('W-100')] } });
-    await screen.findByText(/the sizes of D1 no longer match/, {}, WAIT);
+    await screen.findByText(/the sizes of D1 no longer match/);
     expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
     expect(screen.queryByText('Aluminum order')).toBeNull();
   },
@@ -123,7 +121,7 @@ it('exports for the cutter while a price is missing', async () => {
   const { services } = await openExport('production', {
     records: { doors, profiles: [buildProfile({ price: null })] },
   });
-  await press('Create PDF');
+  await pressEnabledButton('Create PDF');
   expect(await readCreatedFile(services)).toContain('BẢNG CẮT');
 });
 
@@ -132,8 +130,8 @@ it('shares an order as text in the chosen language', async () => {
   await openExport('orders', {
     prepare: ({ services }) => Object.assign(services.files, { shareText }),
   });
-  fireEvent.press(await screen.findByRole('radio', { name: 'English' }, WAIT));
-  await press('Aluminum order');
+  fireEvent.press(await screen.findByRole('radio', { name: 'English' }));
+  await pressEnabledButton('Aluminum order');
   await waitFor(() =>
     expect(shareText).toHaveBeenCalledWith(
       expect.stringContaining('F100 · Frame: 2 bars of 6000 mm'),

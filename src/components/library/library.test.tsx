@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createLibraryRoutes } from '../../../dev/library/createLibraryRoutes';
 import { loadLibrary } from '../../../dev/library/loadLibrary';
 import { buildAccessory, buildProfile, buildSystem } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { FakeApiError } from '../../../dev/fakeApi/http';
+import { pressButton, typeText } from '../../../dev/testing/screenActions';
 
 const library = loadLibrary('en');
 const EMPTY_RECORDS = {
@@ -26,14 +27,6 @@ function openLibrary(location, { records = EMPTY_RECORDS, prepare = (_setup) => 
       prepare(setup);
     },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function chooseFile(text, prepare = (_setup) => {}) {

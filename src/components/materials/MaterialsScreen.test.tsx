@@ -12,21 +12,17 @@ function renderMaterials(records) {
   return renderApp({ location: '/projects/project-1/materials', records });
 }
 
-function findText(text) {
-  return screen.findByText(text, {}, { timeout: 10_000 });
-}
-
 test("shows a profile's metres, weight, bars and purchase cost", async () => {
   await renderMaterials({ doors: [buildDoor()] });
 
-  expect(await findText(/6\.40 m · 6\.4 kg/)).toBeOnTheScreen();
+  expect(await screen.findByText(/6\.40 m · 6\.4 kg/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /F100/ })).toHaveTextContent(/2 bars1,200,000 ₫/);
 });
 
 test('lists steel under its own heading', async () => {
   await renderMaterials({ profiles: [buildProfile({ material: 'steel' })], doors: [buildDoor()] });
 
-  expect(await findText('Steel')).toBeOnTheScreen();
+  expect(await screen.findByText('Steel')).toBeOnTheScreen();
   expect(screen.queryByText('Aluminum')).toBeNull();
 });
 
@@ -37,13 +33,13 @@ test('lists each pane by its size', async () => {
   const snapshot = buildSnapshot({ glassTypes: [buildGlassType()] });
   await renderMaterials({ doors: [buildDoor({ panes, snapshot })] });
 
-  expect(await findText('1132 × 1932')).toBeOnTheScreen();
+  expect(await screen.findByText('1132 × 1932')).toBeOnTheScreen();
 });
 
 test('names a missing price instead of counting it as 0', async () => {
   await renderMaterials({ profiles: [buildProfile({ price: null })], doors: [buildDoor()] });
 
-  expect(await findText('Prices missing')).toBeOnTheScreen();
+  expect(await screen.findByText('Prices missing')).toBeOnTheScreen();
 });
 
 test("opens a profile's cutting plan from its row", async () => {
@@ -54,7 +50,7 @@ test("opens a profile's cutting plan from its row", async () => {
     ],
   });
 
-  fireEvent.press(await findText(/^Brown/));
+  fireEvent.press(await screen.findByText(/^Brown/));
 
   expect(await screen.findByRole('radio', { name: 'F100 · Brown' })).toBeChecked();
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCalculatedDoor, buildModelWithRail } from '../../../dev/testing/calculatedDoors';
 import {
@@ -9,8 +9,8 @@ import {
 } from '../../../dev/testing/factories';
 import { buildDoorWithProfile } from '../../../dev/testing/pricedDoors';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, pressControl, typeText } from '../../../dev/testing/screenActions';
 
-const WAIT = { timeout: 20_000 };
 const SECOND_DOOR = { id: 'door-2', label: 'D2', sortIndex: 1 };
 
 /** The default door costs 640,000 and sells for 768,000. */
@@ -19,33 +19,24 @@ async function openQuote(records = {}) {
     location: '/projects/project-1/quote',
     records: { doors: [buildCalculatedDoor()], ...records },
   });
-  await screen.findByText('Subtotal', {}, WAIT);
+  await screen.findByText('Subtotal');
   return setup;
 }
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name }, WAIT);
-  await act(async () => fireEvent.press(control));
-}
-
-function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 function expectStored(getValue, expected) {
-  return waitFor(() => expect(getValue()).toEqual(expected), WAIT);
+  return waitFor(() => expect(getValue()).toEqual(expected));
 }
 
 async function openDoorPrice(mode) {
-  await press(/D1 · Fixed frame/);
-  await press('Set the price of D1');
-  await press(mode, 'radio');
+  await pressButton(/D1 · Fixed frame/);
+  await pressButton('Set the price of D1');
+  await pressControl('radio', mode);
 }
 
 it('shows the profit after buying whole bars', async () => {
   await openQuote();
   // Two bars of 6 kg cost 1,200,000.
-  expect(await screen.findByText('−432,000 ₫', {}, WAIT)).toBeTruthy();
+  expect(await screen.findByText('−432,000 ₫')).toBeTruthy();
 });
 
 it('writes back the shared cost of bars that two phones each counted alone', async () => {
@@ -59,28 +50,28 @@ it('writes back the shared cost of bars that two phones each counted alone', asy
 
 it('reprices the doors when the margin changes', async () => {
   const { workshop } = await openQuote();
-  await press(/Change the margin/);
-  typeText('Margin on cost', '12,5');
-  await press('Save');
+  await pressButton(/Change the margin/);
+  await typeText('Margin on cost', '12,5');
+  await pressButton('Save');
   await expectStored(() => workshop.find('doors', 'door-1').price, 720_000);
 });
 
 it('derives the discount from an agreed total', async () => {
   await openQuote({ projects: [buildProject({ vatOn: true })] });
-  await press('Discount or agreed total');
-  await press('Agreed total', 'radio');
-  typeText('Total agreed with the client', '810.000');
-  await press('Save');
-  const row = await screen.findByRole('button', { name: 'Discount (agreed total)' }, WAIT);
+  await pressButton('Discount or agreed total');
+  await pressControl('radio', 'Agreed total');
+  await typeText('Total agreed with the client', '810.000');
+  await pressButton('Save');
+  const row = await screen.findByRole('button', { name: 'Discount (agreed total)' });
   expect(row).toHaveTextContent(/−18,000/);
 });
 
 it('refuses a discount above the listed amount', async () => {
   await openQuote();
-  await press('Discount or agreed total');
-  typeText('Amount off', '800000');
-  await press('Save');
-  expect(await screen.findByText('The discount cannot be above 768,000 ₫', {}, WAIT)).toBeTruthy();
+  await pressButton('Discount or agreed total');
+  await typeText('Amount off', '800000');
+  await pressButton('Save');
+  expect(await screen.findByText('The discount cannot be above 768,000 ₫')).toBeTruthy();
 });
 
 it('removes one extra line and keeps the others', async () => {
@@ -89,25 +80,25 @@ it('removes one extra line and keeps the others', async () => {
     { label: 'Sealing', amount: 50_000 },
   ];
   const { workshop } = await openQuote({ projects: [buildProject({ extraCharges })] });
-  await press(/Crane/);
-  await press('Remove this line');
+  await pressButton(/Crane/);
+  await pressButton('Remove this line');
   await expectStored(() => workshop.find('projects', 'project-1').extraCharges, [extraCharges[1]]);
 });
 
 it('marks a price below cost', async () => {
   await openQuote();
   await openDoorPrice('Per set');
-  typeText('Price of one set', '600000');
-  await press('Save');
-  const row = await screen.findByRole('button', { name: 'Below cost' }, WAIT);
+  await typeText('Price of one set', '600000');
+  await pressButton('Save');
+  const row = await screen.findByRole('button', { name: 'Below cost' });
   expect(row).toHaveTextContent(/D1.*600,000/);
 });
 
 it('keeps the stale lengths of a door whose price is set', async () => {
   const { workshop } = await openQuote({ models: [buildModelWithRail('W-100')] });
   await openDoorPrice('Per set');
-  typeText('Price of one set', '900000');
-  await press('Save');
+  await typeText('Price of one set', '900000');
+  await pressButton('Save');
   await expectStored(() => workshop.find('doors', 'door-1').price, 900_000);
   expect(workshop.find('doors', 'door-1').parts[0].lengthMm).toBe(1200);
 });
@@ -116,10 +107,10 @@ it('applies a price per m² to the other lines of the model', async () => {
   const doors = [buildCalculatedDoor(), buildCalculatedDoor({ ...SECOND_DOOR, widthMm: 400 })];
   const { workshop } = await openQuote({ doors });
   await openDoorPrice('Per m²');
-  typeText('Price of one m²', '2.000.000');
-  typeText('Minimum billed area of a set', '1,8');
-  await press('Apply to 1 other line of this model', 'checkbox');
-  await press('Save');
+  await typeText('Price of one m²', '2.000.000');
+  await typeText('Minimum billed area of a set', '1,8');
+  await pressControl('checkbox', 'Apply to 1 other line of this model');
+  await pressButton('Save');
   await expectStored(
     () => workshop.list('doors').map(({ price }) => price),
     [4_800_000, 3_600_000],
@@ -149,7 +140,7 @@ describe('entering missing prices', () => {
       profiles: [buildProfile({ price: null })],
       accessories: [buildAccessory({ name: 'Unused roller', unitPrice: null })],
     });
-    await press('Enter prices');
+    await pressButton('Enter prices');
     await screen.findByLabelText(/Aluminum/);
   }
 
@@ -160,15 +151,15 @@ describe('entering missing prices', () => {
 
   it('leads to the new total', async () => {
     await openPrices();
-    typeText(/Aluminum/, '100.000');
-    await press('Save');
+    await typeText(/Aluminum/, '100.000');
+    await pressButton('Save');
     expect(await screen.findByText('After recalculating')).toBeTruthy();
   });
 });
 
 it('leads to the labour rate while it is 0', async () => {
   await openQuote();
-  await press('Enter labour');
+  await pressButton('Enter labour');
   expect(await screen.findByLabelText(/Labour per m²/)).toBeTruthy();
 });
 

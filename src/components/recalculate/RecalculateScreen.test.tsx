@@ -4,8 +4,6 @@ import { buildCalculatedDoor, buildModelWithRail } from '../../../dev/testing/ca
 import { buildProfile } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
 
-const WAIT = { timeout: 20_000 };
-
 /** D1 is 1200 wide and D2 is 400 wide. Both were calculated with rails of length `W`. */
 async function openRecalculation(railExpr) {
   const doors = [
@@ -16,19 +14,19 @@ async function openRecalculation(railExpr) {
     location: '/projects/project-1/recalculate',
     records: { doors, models: [buildModelWithRail(railExpr)] },
   });
-  await screen.findByText('Affected doors', {}, WAIT);
+  await screen.findByText('Affected doors');
   // The screen first writes back the doors' prices, which the factory leaves null.
-  await waitFor(() => expect(workshop.find('doors', 'door-2').price).not.toBeNull(), WAIT);
+  await waitFor(() => expect(workshop.find('doors', 'door-2').price).not.toBeNull());
   return workshop;
 }
 
-async function recalculate() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Recalculate', busy: false }, WAIT));
+async function pressRecalculate() {
+  fireEvent.press(await screen.findByRole('button', { name: 'Recalculate', busy: false }));
 }
 
 function expectRailLengths(workshop, expectedMm) {
   const getLengthsMm = () => workshop.list('doors').map(({ parts }) => parts[0].lengthMm);
-  return waitFor(() => expect(getLengthsMm()).toEqual(expectedMm), WAIT);
+  return waitFor(() => expect(getLengthsMm()).toEqual(expectedMm));
 }
 
 it('shows the old and new total and length before it stores anything', async () => {
@@ -42,14 +40,14 @@ it('shows the old and new total and length before it stores anything', async () 
 it('changes the lengths of every door but the kept one', async () => {
   const workshop = await openRecalculation('W-100');
   fireEvent.press(screen.getByRole('switch', { name: 'Keep the old lengths of D1' }));
-  await recalculate();
+  await pressRecalculate();
   await expectRailLengths(workshop, [1200, 300]);
 });
 
 it('names a door that became invalid and leaves its lengths', async () => {
   const workshop = await openRecalculation('W-500');
   expect(screen.getByText('Part Rail is invalid at this size')).toBeTruthy();
-  await recalculate();
+  await pressRecalculate();
   await expectRailLengths(workshop, [700, 400]);
 });
 
@@ -63,5 +61,5 @@ it('shows the lost profit when a cost rises under a fixed selling price', async 
     },
   });
   // The frame weighs 6.4 kg, and a kg costs 10,000 more.
-  expect(await screen.findByText('Profit falls by 64,000 ₫', {}, WAIT)).toBeTruthy();
+  expect(await screen.findByText('Profit falls by 64,000 ₫')).toBeTruthy();
 });
