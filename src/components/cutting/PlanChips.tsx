@@ -1,11 +1,11 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ProfilePlan } from '../../services/calculation/planning';
 import { joinDetails } from '../../utils';
-import { Chips, IconButton, OptionSheet, Row, spacing } from '../ui';
+import { Chips, createThemedStyles, IconButton, OptionSheet, Row, spacing } from '../ui';
 import { formatPlanLabel, formatProfileTitle } from './labels';
 
 const MAX_PLANS_WITHOUT_LIST = 2;
@@ -23,6 +23,7 @@ function addCheckMarkIfCut(plan: ProfilePlan, label: string): string {
 /** A chip per profile and color, and a list of them all with their names and progress. */
 export function PlanChips({ plans, value, onChange }: PlanChipsProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [isListOpen, setIsListOpen] = useState(false);
   const choiceProps = { label: t('cutting.profiles'), value, onChange };
   const chips = (
@@ -39,6 +40,7 @@ export function PlanChips({ plans, value, onChange }: PlanChipsProps): ReactElem
   return (
     <Row gap="none">
       <View style={styles.chips}>{chips}</View>
+      <View style={styles.divider} />
       <IconButton
         icon={ListChecks}
         label={t('cutting.allProfiles')}
@@ -67,8 +69,14 @@ export function PlanChips({ plans, value, onChange }: PlanChipsProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   // Chips extend past their parent by the screen padding.
   chips: { flex: 1, marginRight: spacing.lg },
+  divider: {
+    width: 1,
+    alignSelf: 'stretch',
+    marginVertical: -spacing.xs,
+    backgroundColor: colors.frame,
+  },
   listButton: { marginVertical: -6, marginRight: -spacing.md },
-});
+}));

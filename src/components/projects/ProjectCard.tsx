@@ -49,15 +49,20 @@ export const ProjectCard = memo(function ProjectCard({
 
   return (
     <Card onPress={() => router.navigate(`/projects/${project.id}`)}>
-      <Row align="flex-start">
-        <Column gap="none" fill>
-          <Text variant="subheading">{project.name}</Text>
-          <Text variant="caption" color="textMuted">
-            {joinDetails([project.client, setCountText])}
+      <Column gap="none">
+        <Row align="flex-start">
+          <Text variant="subheading" style={styles.name}>
+            {project.name}
           </Text>
-        </Column>
-        <Badge label={t(`projects.status.${project.status}`)} tone={STATUS_TONES[project.status]} />
-      </Row>
+          <Badge
+            label={t(`projects.status.${project.status}`)}
+            tone={STATUS_TONES[project.status]}
+          />
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {joinDetails([project.client, setCountText])}
+        </Text>
+      </Column>
       <Row align="flex-end">
         <Row gap="xs" fill wrap style={styles.thumbnails}>
           {project.thumbnails.map((elevation, index) => (
@@ -86,6 +91,7 @@ export const ProjectCard = memo(function ProjectCard({
 });
 
 const styles = StyleSheet.create({
+  name: { flex: 1 },
   // A thumbnail that does not fit beside a long total wraps out of view as a whole.
   thumbnails: { height: THUMBNAIL_SIZE, overflow: 'hidden' },
 });

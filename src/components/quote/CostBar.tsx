@@ -41,7 +41,7 @@ export function CostBar({
         {segments.map(({ label, color }) => (
           <Row key={label} gap="xs">
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" style={styles.label}>
               {label}
             </Text>
           </Row>
@@ -53,6 +53,12 @@ export function CostBar({
 
 const styles = StyleSheet.create({
   bar: { height: 10, flexDirection: 'row', gap: 2, borderRadius: radius.pill, overflow: 'hidden' },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  dot: { width: 9, height: 9, borderRadius: radius.pill },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  label: { fontSize: 12 },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
 });

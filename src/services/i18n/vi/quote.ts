@@ -30,7 +30,7 @@ export const quote = {
     purchaseCost: 'Mua nguyên cây',
     afterPurchase: 'Lãi sau khi mua cây',
     components: {
-      profiles: 'Nhôm, nhựa',
+      profiles: 'Thanh',
       glass: 'Kính',
       accessories: 'Phụ kiện',
       labour: 'Công',
