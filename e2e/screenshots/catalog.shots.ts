@@ -117,6 +117,10 @@ test('System detail', async ({ page, t, seeder, signIn, capture }) => {
   await clickButton(page, t('catalog.add.colors'));
   await capture('color-form');
 
+  await page.goto(`/systems/${systemId}/models`);
+  await page.getByRole('searchbox').waitFor();
+  await capture('system-models');
+
   await page.goto(`/systems/${templateId}`);
   await clickRadio(page, t('catalog.tabs.constants'));
   await capture('system-template-constants');

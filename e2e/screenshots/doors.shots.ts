@@ -104,6 +104,19 @@ test('a saved door', async ({ page, t, seeder, signIn, capture }) => {
   await fillSize(page, t, t('doors.form.widthName'), '795');
   await clickButton(page, t('common.save'));
   await capture('door-form-in-production');
+
+  await clickButton(page, t('common.close'));
+  await clickButton(page, new RegExp(`^${t('doors.form.options')}:`));
+  await clickButton(page, new RegExp(`^${t('doors.options.glass')}:`));
+  await capture('door-form-glass');
+
+  await clickButton(page, t('common.close'));
+  await clickButton(page, new RegExp(`^${t('doors.options.color')}:`));
+  await page.getByRole('radio', { checked: false }).first().click();
+  await clickButton(page, t('common.done'));
+  await clickButton(page, t('common.save'));
+  await page.getByText(t('doors.colorChange.title')).waitFor();
+  await capture('door-form-color-change');
 });
 
 test('a catalog that is not ready', async ({ page, t, seeder, signIn, capture }) => {

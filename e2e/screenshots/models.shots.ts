@@ -65,6 +65,10 @@ test('the Model editor', async ({ page, t, seeder, signIn, capture }) => {
   await clickRadio(page, t('models.editor.tabs.layout'));
   await capture('model-layout');
 
+  await clickButton(page, t('models.layout.addMullion'));
+  await capture('model-position-form');
+
+  await clickButton(page, t('common.close'));
   await clickRadio(page, t('models.editor.tabs.general'));
   await page.getByText(t('models.picture.hint')).scrollIntoViewIfNeeded();
   await capture('model-details');

@@ -1,6 +1,7 @@
 import { TOWNHOUSE } from '../../dev/demo/demoProjects';
 import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/steps';
 
 test('cutting a house', async ({ page, context, t, seeder, signIn, capture }) => {
   await seeder.importSystem('xingfa-55');
@@ -20,6 +21,10 @@ test('cutting a house', async ({ page, context, t, seeder, signIn, capture }) =>
   await page.getByRole('checkbox').first().waitFor();
   await capture('cutting');
 
+  await clickButton(page, t('cutting.allProfiles'));
+  await capture('cutting-profiles');
+
+  await clickButton(page, t('common.close'));
   await page.getByRole('radio', { name: 'C3295' }).click();
   await page
     .getByRole('button', { name: /\d \+ \d/ })
@@ -57,7 +62,7 @@ test('changes during production', async ({ page, t, seeder, signIn, capture }) =
   }
   await capture('cutting-identical-bars-sheet');
 
-  await page.getByRole('button', { name: t('common.close') }).click();
+  await clickButton(page, t('common.close'));
   await page.getByRole('checkbox').last().click();
   await capture('cutting-identical-bars');
 

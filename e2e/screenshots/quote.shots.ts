@@ -103,6 +103,10 @@ test('missing prices', async ({ page, t, seeder, signIn, capture }) => {
   await page.getByText(t('quote.missing.title')).waitFor();
   await capture('quote-missing-prices');
 
+  await page.goto(`/projects/${project.id}/prices`);
+  await page.getByRole('button', { name: t('common.save') }).waitFor();
+  await capture('project-prices');
+
   await page.goto(`/projects/${project.id}/export`);
   await page.getByText(t('quote.missing.title')).waitFor();
   await capture('export-missing-prices');

@@ -41,13 +41,23 @@ test('team and account deletion', async ({ page, t, seeder, signIn, openDevice, 
   await signIn(seeder.login, { route: '/settings/team' });
   await page.getByText(memberLogin.email).waitFor();
   await capture('team');
+  await clickButton(page, t('account.team.inviteByEmail'));
+  await capture('team-invite');
+  await clickDialogButton(page, t('common.close'));
+  await clickButton(page, t('account.team.rotateCode'));
+  await capture('team-new-code');
+  await clickDialogButton(page, t('common.cancel'));
   await clickButton(page, t('common.moreActions'));
+  await capture('team-member-menu');
   await clickDialogButton(page, t('account.team.remove'));
   await capture('team-remove');
 
   await page.goto('/delete-account');
   await page.getByText(t('account.deletion.memberCount')).waitFor();
   await capture('delete-account');
+  await fillField(page, t('auth.password'), seeder.login.password);
+  await clickButton(page, t('account.deletion.submit'));
+  await capture('delete-account-confirm');
 
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.goto('/settings/team');
@@ -58,4 +68,6 @@ test('team and account deletion', async ({ page, t, seeder, signIn, openDevice, 
   await signIn(memberLogin, { route: '/settings/team', page: memberPage });
   await memberPage.getByText(t('account.team.leave')).waitFor();
   await capture('team-member', memberPage);
+  await clickButton(memberPage, t('account.team.leave'));
+  await capture('team-leave', memberPage);
 });

@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from '../../src/services/api/fetchWithTimeout';
 import { API_URL } from '../support/addresses';
 import { expect } from '../support/fixtures';
 import { clickButton, fillField } from '../support/steps';
@@ -33,6 +34,9 @@ test('a rejected edit', async ({ t, phones: { ownerPage, editDoor }, capture }) 
   await capture('project-sync-problem');
   await clickButton(ownerPage, t('sync.review'));
   await capture('sync-rejected');
+  await clickButton(ownerPage, t('sync.rejection.discard'));
+  await capture('sync-discard');
+  await clickButton(ownerPage, t('common.cancel'));
   await clickButton(ownerPage, t('sync.rejection.fix'));
   await expect(ownerPage.getByRole('textbox', { name: t('doors.form.quantity') })).toHaveValue('4');
 });
@@ -50,6 +54,16 @@ test('a first sync that is slow, then fails', async ({ page, t, seeder, capture 
   await heldRoutes[0].abort();
   await page.getByText(t('auth.loading.failedTitle')).waitFor();
   await capture('first-sync-error');
+});
+
+test('a sync that times out', async ({ page, t, seeder, signIn, capture }) => {
+  await seeder.saveProject({ name: 'Nhà phố Lê Lợi', doors: [] });
+  await signIn(seeder.login);
+  // A handler that does nothing leaves the request without a reply.
+  await page.route(`${API_URL}/sync?**`, () => {});
+  await seeder.saveProject({ name: 'Biệt thự Hòa Xuân', doors: [] });
+  await page.getByText(t('errors.timeout')).waitFor({ timeout: 2 * REQUEST_TIMEOUT_MS });
+  await capture('sync-timeout');
 });
 
 test('a project that is not on the phone', async ({ page, t, seeder, signIn, capture }) => {
