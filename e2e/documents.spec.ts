@@ -38,7 +38,7 @@ const test = baseTest.extend<{
         doors: [],
       };
       const inputs = await buildDocumentInputs({ ...defaults, ...records }, TEST_TIME);
-      const { html } = renderDocument(inputs[kind], 'vi');
+      const { html } = await renderDocument(inputs[kind], 'vi');
       const pages = await readPdfPages(page, html, testInfo.outputPath(`${kind}.pdf`));
       expect(pages).toHaveLength(await page.locator('section').count());
       return pages;

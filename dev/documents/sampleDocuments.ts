@@ -32,7 +32,8 @@ async function writeSampleDocuments(outputDirectory: string): Promise<void> {
     const page = await browser.newPage();
     for (const kind of DOCUMENT_KINDS) {
       const outputPath = path.join(outputDirectory, `${kind}.pdf`);
-      await printPdf(page, renderDocument(inputs[kind], 'vi').html, outputPath);
+      const { html } = await renderDocument(inputs[kind], 'vi');
+      await printPdf(page, html, outputPath);
       console.log(outputPath);
     }
   } finally {

@@ -5,7 +5,6 @@ import type { Language, QuoteRevisionInput } from '../services/api/records';
 import { loadUploadedImage } from '../services/api/uploads';
 import type { LocalFile } from '../services/device/services';
 import { type DocumentInput, type QuoteInput, renderDocument } from '../services/documents';
-import { yieldToEventLoop } from '../utils';
 import { useApi } from './useApi';
 import { useServices } from './useServices';
 
@@ -45,9 +44,7 @@ export function useDocumentFile(): DocumentFileCreator {
     async createFile(input, language) {
       try {
         setStep('layout');
-        // Lets the progress appear before the layout blocks the thread.
-        await yieldToEventLoop();
-        const document = renderDocument(input, language);
+        const document = await renderDocument(input, language);
         setStep('pdf');
         const file = await files.createPdf(document);
         return { file, isLogoMissing: 'quote' in input && isLogoMissing(input.quote) };

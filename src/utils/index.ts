@@ -5,6 +5,7 @@ export { formatAmountInWords } from './formatAmountInWords';
 export * from './formatMeasures';
 export { formatDecimal, formatInteger, formatMoney, formatPlainDecimal } from './formatNumber';
 export { matchesQuery } from './matchesQuery';
+export { mapWithYields } from './mapWithYields';
 export { normalizeSearchText } from './normalizeSearchText';
 export {
   hasThousandsGrouping,

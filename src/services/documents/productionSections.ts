@@ -1,3 +1,4 @@
+import { mapWithYields } from '../../utils';
 import { layOutCuttingTable } from './cuttingTables';
 import { createDoorSection } from './doorSection';
 import { layOutGlassTable } from './glassTables';
@@ -25,7 +26,8 @@ export function createCuttingSections(
         { title: locale.t('documents.cutting.title'), heading },
         locale,
       ),
-      createItems: () => cuttingTables.flatMap((table) => layOutCuttingTable(table, locale)),
+      createItems: async () =>
+        (await mapWithYields(cuttingTables, (table) => layOutCuttingTable(table, locale))).flat(),
     },
   ];
 }

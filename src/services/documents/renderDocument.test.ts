@@ -23,7 +23,7 @@ function buildInputs(records) {
 }
 
 async function renderText(kind, records, language = 'vi') {
-  const { html } = renderDocument((await buildInputs(records))[kind], language);
+  const { html } = await renderDocument((await buildInputs(records))[kind], language);
   return html
     .replace(/<head>.*<\/head>/s, '')
     .replace(/<[^>]+>/g, ' ')
@@ -87,7 +87,10 @@ describe('the quote', () => {
   test('embeds the logo once, however many pages it has', async () => {
     const { quote } = (await buildInputs(buildTransomDoorProject(12))).quote;
     const logoDataUri = 'data:image/png;base64,AAAA';
-    const { html } = renderDocument({ kind: 'quote', quote: { ...quote, logoDataUri } }, 'vi');
+    const { html } = await renderDocument(
+      { kind: 'quote', quote: { ...quote, logoDataUri } },
+      'vi',
+    );
     expect(html.match(/<section>/g)).toHaveLength(2);
     expect(html.match(/<img /g)).toHaveLength(1);
   });
@@ -248,7 +251,10 @@ describe('user text', () => {
   }
 
   test.each(DOCUMENT_KINDS)('never becomes markup in the %s document', async (kind) => {
-    const { html } = renderDocument((await buildInputs(buildRecordsWithText('<q>&"')))[kind], 'vi');
+    const { html } = await renderDocument(
+      (await buildInputs(buildRecordsWithText('<q>&"')))[kind],
+      'vi',
+    );
     expect(html).toContain('&lt;q&gt;&amp;&quot;');
     expect(html).not.toMatch(/<q/i);
   });
@@ -264,19 +270,24 @@ describe('user text', () => {
 describe('the file name', () => {
   test('is readable and has no path separator', async () => {
     const { quote } = await buildInputs({ project: buildProject({ name: 'Nhà 12/3' }) });
-    expect(renderDocument(quote, 'vi').name).toMatch(/^bao-gia-nha-12-3-2601\d\d-a1b2\.pdf$/);
+    expect((await renderDocument(quote, 'vi')).name).toMatch(
+      /^bao-gia-nha-12-3-2601\d\d-a1b2\.pdf$/,
+    );
   });
 
   test('is valid for any project name', async () => {
     const { orders } = (await buildInputs({})).orders;
-    fc.assert(
-      fc.property(fc.string({ unit: 'binary', maxLength: 200, size: 'max' }), (projectName) => {
-        const input = {
-          kind: 'orders',
-          orders: { ...orders, heading: { ...orders.heading, projectName } },
-        };
-        expect(renderDocument(input, 'vi').name).toMatch(/^[a-z0-9-]{1,120}\.pdf$/);
-      }),
+    await fc.assert(
+      fc.asyncProperty(
+        fc.string({ unit: 'binary', maxLength: 200, size: 'max' }),
+        async (projectName) => {
+          const input = {
+            kind: 'orders',
+            orders: { ...orders, heading: { ...orders.heading, projectName } },
+          };
+          expect((await renderDocument(input, 'vi')).name).toMatch(/^[a-z0-9-]{1,120}\.pdf$/);
+        },
+      ),
       { seed: 5, numRuns: 50 },
     );
   });

@@ -46,7 +46,10 @@ function getHeading(input: DocumentInput): DocumentHeading {
   return input.kind === 'orders' ? input.orders.heading : input.production.heading;
 }
 
-export function renderDocument(input: DocumentInput, language: Language): RenderedDocument {
+export async function renderDocument(
+  input: DocumentInput,
+  language: Language,
+): Promise<RenderedDocument> {
   const locale = createLocale(language);
   const title = locale.t(`documents.titles.${input.kind}`);
   const { projectName, exportedAt } = getHeading(input);
@@ -54,7 +57,7 @@ export function renderDocument(input: DocumentInput, language: Language): Render
     'quote' in input ? input.quote.revision.number : dayjs(exportedAt).format('YYMMDD-HHmm');
   return {
     name: createPdfFileName({ title, projectName, suffix }),
-    html: renderPages({
+    html: await renderPages({
       title: joinDetails([title, projectName]),
       language,
       sections: createSections(input, locale),
