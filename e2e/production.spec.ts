@@ -85,6 +85,8 @@ test('two cut bars stay as they are when a window is shortened', async ({
     ],
   });
   const route = `/projects/${project.id}/cutting`;
+  // The list mounts only the bars near the viewport, and this test reads all five.
+  await page.setViewportSize({ width: 390, height: 1600 });
   await signIn(seeder.login, { route });
   await page.getByRole('checkbox', { name: 'Bar 1 cut' }).click();
   await page.getByRole('checkbox', { name: 'Bar 2 cut' }).click();
