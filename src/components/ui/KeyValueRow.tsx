@@ -40,7 +40,7 @@ export function AmountRow({
   return (
     <Row gap="md" style={styles.row}>
       <Row fill>
-        <Text weight={isTotal ? 'semibold' : 'regular'} style={styles.shrink}>
+        <Text weight={isTotal ? 'semibold' : 'regular'} style={styles.label}>
           {label}
         </Text>
         {accessory}
@@ -80,6 +80,7 @@ export function Stat({
 
 const styles = StyleSheet.create({
   row: { minHeight: 42, paddingHorizontal: spacing.card, paddingVertical: spacing.xs },
+  label: { flexShrink: 1, paddingVertical: spacing.xs },
   key: { maxWidth: '50%' },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },

@@ -25,7 +25,7 @@ export const quote = {
     profit: 'Lãi {{percent}}% trên giá vốn',
     loss: 'Lỗ {{percent}}% trên giá vốn',
     unknown: 'Lãi',
-    noLabour: 'Giá vốn chưa gồm nhân công',
+    noLabour: 'Chưa gồm nhân công',
     enterLabour: 'Nhập tiền công',
     purchaseCost: 'Mua nguyên cây',
     afterPurchase: 'Lãi sau khi mua cây',
