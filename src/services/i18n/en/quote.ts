@@ -27,7 +27,7 @@ export const quote: typeof vietnamese = {
     profit: 'Profit, {{percent}}% on cost',
     loss: 'Loss, {{percent}}% on cost',
     unknown: 'Profit',
-    noLabour: 'Labour not included',
+    noLabour: 'The cost includes no labour',
     enterLabour: 'Enter labour',
     purchaseCost: 'Buying whole bars',
     afterPurchase: 'Profit after whole bars',
