@@ -24,7 +24,7 @@ function DifferenceTable({
   const { t } = useTranslation();
   return (
     <Column gap="sm">
-      <Row align="flex-start">
+      <Row>
         {VERSIONS.map(({ version, labelKey }) => (
           <Row key={version} fill wrap gap="xs">
             <Text variant="label">{t(labelKey)}</Text>

@@ -10,8 +10,7 @@ import { useStoredValue } from '../../hooks/useStoredValue';
 import type { Operation } from '../../hooks/useSyncIssues';
 import type { DoorInput } from '../../services/api/records';
 import { doorDraftSchema, getDraftKey } from '../../services/doors/draft';
-import { toFormValues } from '../../services/doors/formSchema';
-import { createDraft } from '../../services/doors/openDraft';
+import { createRejectedDraft } from '../../services/doors/openDraft';
 import { Button } from '../ui';
 
 /** Opens the Door form with the rejected input, unless that would replace a draft being typed. */
@@ -28,9 +27,7 @@ function FixDoorButton({ door }: { door: DoorInput }): ReactElement | null {
   if (status !== 'ready' || (draft && draft.doorId !== id)) return null;
 
   function openForm(): void {
-    storeDraft(
-      draft ?? createDraft(id, storedDoor?.revision ?? null, toFormValues(door, language)),
-    );
+    storeDraft(draft ?? createRejectedDraft(door, storedDoor, language));
     router.navigate(
       `/projects/${projectId}/doors/${storedDoor ? `${id}/edit` : `new?modelId=${modelId}`}`,
     );

@@ -1,5 +1,5 @@
 import { buildCatalog, buildDoor, buildModel, buildSystem } from '../../../dev/testing/factories';
-import { createDraft, createEditDraft, openDraft } from './openDraft';
+import { createDraft, createEditDraft, createRejectedDraft, openDraft } from './openDraft';
 
 const door = buildDoor({ revision: 4 });
 const editDraft = createEditDraft(door, 'vi');
@@ -44,4 +44,12 @@ it('restores only the typed fields of an edit, over a width that was saved since
   const storedDraft = { ...editDraft, values: { ...editDraft.values, note: 'Cửa sau' } };
   const { draft } = openTestDraft({ storedDraft, door: { ...door, widthMm: 1400, revision: 9 } });
   expect(draft.values).toMatchObject({ note: 'Cửa sau', widthMm: '1400' });
+});
+
+it('opens a rejected edit of a stored door with the rejected values', () => {
+  const storedDraft = createRejectedDraft({ ...door, qty: 7 }, door, 'vi');
+  expect(openTestDraft({ storedDraft, door })).toMatchObject({
+    isRestored: true,
+    draft: { values: { qty: '7' } },
+  });
 });

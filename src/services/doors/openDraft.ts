@@ -1,4 +1,4 @@
-import type { Door, Language } from '../api/records';
+import type { Door, DoorInput, Language } from '../api/records';
 import { findModelRecords, type ModelRecords } from '../calculation/door';
 import { applyModel, createFormValues, type DefaultsContext } from './defaults';
 import { areFormValuesEqual, type DoorDraft } from './draft';
@@ -14,6 +14,18 @@ export function createDraft(
 
 export function createEditDraft(door: Door, language: Language): DoorDraft {
   return createDraft(door.id, door.revision, toFormValues(door, language));
+}
+
+/** Holds a rejected edit as unsaved changes to `storedDoor`, or as a new door if there is none. */
+export function createRejectedDraft(
+  rejectedDoor: DoorInput,
+  storedDoor: Door | undefined,
+  language: Language,
+): DoorDraft {
+  const values = toFormValues(rejectedDoor, language);
+  return storedDoor
+    ? { ...createEditDraft(storedDoor, language), values }
+    : createDraft(rejectedDoor.id, null, values);
 }
 
 /** A stored draft of a new door is finished once the project has a door with its id. */
