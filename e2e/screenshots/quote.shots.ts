@@ -16,7 +16,7 @@ test('haggling', async ({ page, t, seeder, signIn, capture }) => {
   await clickButton(t('common.close'));
   await clickButton(/D2 ·/);
   await clickButton(t('quote.line.setPriceOf', { label: 'D2' }));
-  await page.getByRole('radio', { name: t('quote.price.modes.perM2') }).click();
+  await page.getByRole('radio', { name: t('doors.price.modes.perM2') }).click();
   await fillField(t('quote.price.perM2'), '1350000');
   await fillField(t('quote.price.minArea'), '1,8');
   await capture('quote-door-price');

@@ -83,7 +83,7 @@ export function DoorPriceSheet({
         name="priceOverride.mode"
         label={t('quote.price.mode')}
         showsLabel={false}
-        options={PRICE_MODES.map((value) => ({ value, label: t(`quote.price.modes.${value}`) }))}
+        options={PRICE_MODES.map((value) => ({ value, label: t(`doors.price.modes.${value}`) }))}
       />
       {mode === 'margin' && (
         <Text color="textMuted">

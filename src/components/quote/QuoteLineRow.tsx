@@ -57,7 +57,7 @@ function LineDetails({
         color={getProfitColor(margin)}
       />
       <DetailRow label={t('doors.price.perSet')} value={formatAmount(price)} isTotal />
-      {areaRate && <DetailRow label={t('quote.price.modes.perM2')} value={areaRate} />}
+      {areaRate && <DetailRow label={t('doors.price.modes.perM2')} value={areaRate} />}
       <Button
         variant="secondary"
         icon={Pencil}

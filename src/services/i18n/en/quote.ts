@@ -55,7 +55,6 @@ export const quote: typeof vietnamese = {
   price: {
     title: 'Price of {{label}}',
     mode: 'Pricing',
-    modes: { margin: 'By margin', perSet: 'Per set', perM2: 'Per m²' },
     marginNote: 'The cost plus the project’s {{percent}}% margin.',
     perSet: 'Price of one set',
     perM2: 'Price of one m²',

@@ -53,7 +53,6 @@ export const quote = {
   price: {
     title: 'Giá bán {{label}}',
     mode: 'Cách tính giá',
-    modes: { margin: 'Vốn + lãi', perSet: 'Theo bộ', perM2: 'Theo m²' },
     marginNote: 'Giá vốn cộng {{percent}}% lãi của công trình.',
     perSet: 'Giá một bộ',
     perM2: 'Giá một m²',
