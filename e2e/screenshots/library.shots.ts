@@ -75,7 +75,7 @@ test('calibration', async ({ page, seeder, signIn, capture, t }) => {
   await fillField(page, 'Rộng kính cửa đi', '916');
   await fillField(page, 'Cao kính cửa đi', '2009');
   await getButton(page, t('calibration.review.open')).click();
-  await scrollTo(page, t('calibration.measurements.title'));
+  await scrollTo(page, t('calibration.measurements.requiredTitle'));
   await capture('calibration-refused');
 
   await fillField(page, 'Nẹp ngang cửa đi', '684');
