@@ -65,6 +65,20 @@ it('accepts 200,000 pieces and refuses one more', async () => {
   await expect(saveDoors([extraDoor])).rejects.toMatchObject({ code: 'piece_limit' });
 });
 
+it('accepts a subtotal of 10¹⁵ and refuses more', async () => {
+  await saveDoors(buildDoors(2, { qty: 2, price: 2.5e14 }));
+  const extraDoor = buildDoor({ id: 'extra', price: 1 });
+  await expect(saveDoors([extraDoor])).rejects.toMatchObject({ code: 'amount_limit' });
+});
+
+it('refuses recalculated results that exceed the piece limit', async () => {
+  const [door] = buildDoors(1, { qty: 500, parts: [buildCutPart({ count: 400 })] });
+  await saveDoors([door]);
+  const result = { ...door, parts: [buildCutPart({ count: 401 })] };
+  const save = device.workspace.edits.saveDoorResults('project-1', [result]);
+  await expect(save).rejects.toMatchObject({ code: 'piece_limit' });
+});
+
 it('writes one small value for a door, whatever the project holds', async () => {
   await saveDoors(buildDoors(500));
   await device.reconnect();

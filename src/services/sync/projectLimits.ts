@@ -1,6 +1,6 @@
 import { ApiError } from '../api/errors';
 import type { DoorInput } from '../api/records';
-import { MAX_DOORS_PER_PROJECT, MAX_PIECES_PER_PROJECT } from '../limits';
+import { MAX_AMOUNT_VND, MAX_DOORS_PER_PROJECT, MAX_PIECES_PER_PROJECT } from '../limits';
 
 function countPieces(doors: DoorInput[]): number {
   let pieceCount = 0;
@@ -8,6 +8,10 @@ function countPieces(doors: DoorInput[]): number {
     for (const { count } of parts) pieceCount += count * qty;
   }
   return pieceCount;
+}
+
+function sumPrices(doors: DoorInput[]): number {
+  return doors.reduce((sum, { price, qty }) => sum + (price ?? 0) * qty, 0);
 }
 
 /** Throws when `savedDoors` would take a project past a limit. Shrinking one is always allowed. */
@@ -22,5 +26,10 @@ export function checkProjectLimits(currentDoors: DoorInput[], savedDoors: DoorIn
   if (pieceCount > MAX_PIECES_PER_PROJECT && pieceCount > countPieces(currentDoors)) {
     const message = `${pieceCount} pieces exceed the limit of ${MAX_PIECES_PER_PROJECT}.`;
     throw new ApiError({ code: 'piece_limit' }, message);
+  }
+  const subtotal = sumPrices(doors);
+  if (subtotal > MAX_AMOUNT_VND && subtotal > sumPrices(currentDoors)) {
+    const message = `A subtotal of ${subtotal} VND exceeds the limit of ${MAX_AMOUNT_VND}.`;
+    throw new ApiError({ code: 'amount_limit' }, message);
   }
 }

@@ -1,6 +1,7 @@
 /** Builds the app's whole data layer from the device's services. It needs no React. */
 import { readData, type Api } from '../api/client';
-import type { AuthSession } from '../api/records';
+import { toFailure } from '../api/errors';
+import type { Account, AuthSession } from '../api/records';
 import type { Services } from '../device/services';
 import { createSelectors, type Selectors } from '../store/selectors';
 import { createStore, type AppStore } from '../store/store';
@@ -38,6 +39,16 @@ export function createRuntime(services: Services): Runtime {
   const manager = createSessionManager(services, store, selectors);
   const { api, adoptSession, adoptAccount, refreshAccount, signOut } = manager;
 
+  /** The user already has a workshop when an earlier reply was lost, or through another device. */
+  async function enterWorkshop(reply: Promise<Account>): Promise<void> {
+    try {
+      await adoptAccount(await reply);
+    } catch (error) {
+      if (toFailure(error).code !== 'already_member') throw error;
+      await refreshAccount();
+    }
+  }
+
   return {
     store,
     selectors,
@@ -45,8 +56,8 @@ export function createRuntime(services: Services): Runtime {
     session: {
       signIn: (body) => readData(api.POST('/auth/login', { body })).then(adoptSession),
       signUp: (body) => readData(api.POST('/auth/signup', { body })).then(adoptSession),
-      createWorkshop: (body) => readData(api.POST('/workshops', { body })).then(adoptAccount),
-      joinWorkshop: (body) => readData(api.POST('/workshops/join', { body })).then(adoptAccount),
+      createWorkshop: (body) => enterWorkshop(readData(api.POST('/workshops', { body }))),
+      joinWorkshop: (body) => enterWorkshop(readData(api.POST('/workshops/join', { body }))),
       adoptSession,
       refreshAccount,
       signOut,

@@ -135,3 +135,15 @@ it('keeps a stored value through a restart', async () => {
   await device.restart();
   expect(device.state.values).toEqual({ 'door-draft/project-1#new': { widthMm: '12' } });
 });
+
+it('opens the workshop when a join is repeated after its reply was lost', async () => {
+  await device.runtime.session.signOut();
+  device.isOffline = false;
+  await device.runtime.session.signUp({ email: 'new@example.com', password: 'new-password' });
+  const user = fakeApi.database.findUser('new@example.com');
+  fakeApi.database.addMember(workshop, user, 'member');
+
+  await device.runtime.session.joinWorkshop({ inviteCode: workshop.inviteCode });
+
+  expect(device.state.session.account.membership.workshopId).toBe(workshop.id);
+});

@@ -176,3 +176,14 @@ it('pulls everything again when the server was restored from a backup', async ()
 
   expect(device.getDoors('project-1').map(({ id }) => id)).toEqual(['door-1']);
 });
+
+it("pulls a colleague's change while a proxy refuses the first mutation", async () => {
+  device.interceptRequest = async (request, send) =>
+    request.headers.has('X-Mutation-Id')
+      ? new Response('Too large', { status: 413 })
+      : send(request);
+  await device.editProject('project-1', { vatOn: true });
+  workshop.save('doors', [buildDoor({ qty: 5 })]);
+  await device.sync();
+  expect(getShownQuantity()).toBe(5);
+});

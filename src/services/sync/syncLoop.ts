@@ -103,8 +103,9 @@ export function startSyncLoop(
     try {
       await pushMutations();
     } catch (error) {
-      // A mutation that the server fails on must not hide the colleagues' changes.
-      if (toFailure(error).status >= 500) await pullAndListen();
+      // A mutation that the server or a proxy fails on must not hide the colleagues' changes.
+      const { status, code } = toFailure(error);
+      if (status >= 500 || (status >= 400 && code === 'unknown')) await pullAndListen();
       throw error;
     }
     await pullAndListen();

@@ -3,6 +3,7 @@ import { getRecordIds, type Mutation } from '../store/mutations';
 import { isPriceApplicable } from '../store/overlay';
 import type { WorkspaceContext } from './context';
 import { discardMutations, type EnqueueMutations } from './mutationQueue';
+import { checkProjectLimits } from './projectLimits';
 
 /**
  * A price comes back wrong when the server refuses it, or when a device on another release derives
@@ -56,9 +57,11 @@ export function createWriteBackActions(
 
   return {
     async saveDoorResults(projectId, records) {
-      await enqueueMutations(() => [
-        { operation: { type: 'saveResults', kind: 'doors', projectId, records } },
-      ]);
+      await enqueueMutations(() => {
+        // A write-back that the server refuses is not listed, so the user must hear of a limit now.
+        checkProjectLimits(selectors.selectContents(getState(), projectId)?.doors ?? [], records);
+        return [{ operation: { type: 'saveResults', kind: 'doors', projectId, records } }];
+      });
     },
     async saveDoorPrices(projectId, prices) {
       const mutations = await enqueueMutations(() => {
