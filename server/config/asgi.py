@@ -1,3 +1,4 @@
+import gc
 import os
 from typing import Any
 
@@ -14,3 +15,6 @@ from sync.consumers import SyncConsumer  # noqa: E402
 # django-stubs types `path` for HTTP views only.
 socket_routes: list[Any] = [path("sync/socket", SyncConsumer.as_asgi())]  # type: ignore[arg-type]
 application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(socket_routes)})
+
+# The default threshold starts the garbage collector several times in each request.
+gc.set_threshold(20_000)
