@@ -2,7 +2,7 @@ import type { auth as vietnamese } from '../vi/auth';
 
 export const auth: typeof vietnamese = {
   appName: 'Cửa Chuẩn',
-  tagline: 'From a measurement to the cut list, materials and quote.',
+  tagline: 'From sizes to cut list, materials and quote.',
   signIn: 'Sign in',
   createAccount: 'Create account',
   mode: 'Sign in or create an account',
