@@ -274,6 +274,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       tags:
       - catalog
       requestBody:
@@ -322,6 +327,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -369,6 +379,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -436,6 +451,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       tags:
       - catalog
       requestBody:
@@ -484,6 +504,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -531,6 +556,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -598,6 +628,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       tags:
       - catalog
       requestBody:
@@ -646,6 +681,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -693,6 +733,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -760,6 +805,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       tags:
       - catalog
       requestBody:
@@ -808,6 +858,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -855,6 +910,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -922,6 +982,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       tags:
       - catalog
       requestBody:
@@ -970,6 +1035,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -1017,6 +1087,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -1227,6 +1302,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       tags:
       - models
       requestBody:
@@ -1275,6 +1355,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -1322,6 +1407,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -1389,6 +1479,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       tags:
       - projects
       requestBody:
@@ -1437,6 +1532,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -1484,6 +1584,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -1532,6 +1637,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: projectId
         schema:
@@ -1586,6 +1696,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: projectId
         schema:
@@ -1641,6 +1756,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: projectId
         schema:
@@ -1696,6 +1816,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: projectId
         schema:
@@ -1776,6 +1901,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: projectId
         schema:
@@ -1830,6 +1960,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -1883,6 +2018,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: id
         schema:
@@ -1937,6 +2077,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       - in: path
         name: projectId
         schema:
@@ -2252,6 +2397,11 @@ paths:
         schema:
           type: string
         description: When this attempt was sent, by the same clock (ISO 8601).
+      - in: header
+        name: X-Workshop-Id
+        schema:
+          type: string
+        description: The request is refused with 403 if the user is in another workshop.
       tags:
       - workshop
       requestBody:

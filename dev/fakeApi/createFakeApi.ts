@@ -80,6 +80,11 @@ export function createFakeApi(initialSwitches: Partial<FakeApiSwitches> = {}): F
     const token = headers.get('Authorization')?.replace('Bearer ', '') ?? null;
     const request = { body: text ? JSON.parse(text) : undefined, params, query, token };
 
+    const workshopId = headers.get('X-Workshop-Id');
+    if (workshopId !== null && workshopId !== database.getMembership(token).member.workshopId) {
+      throw new FakeApiError(403, 'no_workshop');
+    }
+
     const mutationId = headers.get('X-Mutation-Id');
     if (mutationId === null) return handle(request);
     database.getMembership(token);

@@ -20,6 +20,7 @@ MAX_QUEUE_DELAY = timedelta(days=3650)
 MUTATION_PARAMETERS = [
     OpenApiParameter(name, str, OpenApiParameter.HEADER, description=description)
     for name, description in {
+        "X-Workshop-Id": "The request is refused with 403 if the user is in another workshop.",
         "X-Mutation-Id": "A UUID. A replay changes nothing and gets the first reply.",
         "X-Device-Id": "Edits from one device never conflict with each other.",
         "X-Edited-At": "When the user made the edit, by the device's clock (ISO 8601).",

@@ -16,6 +16,10 @@ def get_member(request: Request) -> Member:
     member: Member | None = getattr(request.user, "membership", None)
     if member is None:
         raise ForbiddenError("no_workshop", "The user belongs to no workshop.")
+    # A phone may still hold the queue and cache of a workshop that its user has left.
+    expected_id = request.headers.get("X-Workshop-Id")
+    if expected_id not in (None, str(member.workshop_id)):
+        raise ForbiddenError("no_workshop", "X-Workshop-Id is not the user's workshop.")
     return member
 
 

@@ -69,7 +69,14 @@ SIMPLE_JWT = {
 }
 RATE_LIMIT_MULTIPLIER = env.int("RATE_LIMIT_MULTIPLIER", default=1)
 
-CORS_ALLOW_HEADERS = [*default_headers, "x-mutation-id", "x-device-id", "x-edited-at", "x-sent-at"]
+CORS_ALLOW_HEADERS = [
+    *default_headers,
+    "x-mutation-id",
+    "x-device-id",
+    "x-edited-at",
+    "x-sent-at",
+    "x-workshop-id",
+]
 CORS_EXPOSE_HEADERS = ["retry-after"]
 
 REST_FRAMEWORK = {

@@ -94,3 +94,13 @@ def test_purge_keeps_the_last_day_of_a_device_that_has_been_away(client, member_
     purge_mutation_receipts()
 
     assert [receipt.exists() for receipt in receipts] == [False, True, True]
+
+
+def test_mutation_queued_for_another_workshop_writes_nothing(client):
+    rows = read_all_rows()
+    body = {"records": [{**build_project(), "baseRevision": None}]}
+
+    response = client.put("/projects", body, headers={"X-Workshop-Id": build_id()})
+
+    assert (response.status_code, response.json()["code"]) == (403, "no_workshop")
+    assert read_all_rows() == rows

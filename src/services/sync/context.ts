@@ -13,6 +13,8 @@ export interface WorkspaceContext extends Pick<AppStore, 'getState' | 'subscribe
   selectors: Selectors;
   storage: WorkspaceStorage;
   deviceId: string;
+  /** Sent with each push and pull, because a token names only the user, who may change workshop. */
+  workshopId: string;
   /** Does nothing once the workspace is closed, so that a late reply cannot reach the next user. */
   dispatch: (action: UnknownAction) => void;
   isClosed: () => boolean;

@@ -31,14 +31,17 @@ function listChanges(page: SyncPage): Change[] {
 
 /** Reads every page before it resolves, so that the cache never holds part of a revision. */
 async function fetchChanges(
-  { api }: WorkspaceContext,
+  { api, workshopId }: WorkspaceContext,
   query: SyncQuery,
   isNeeded: (change: Change) => boolean = () => true,
 ): Promise<{ revision: number; changes: Change[] }> {
   const changeLists: Change[][] = [];
+  const headers = { 'X-Workshop-Id': workshopId };
   let cursor: string | undefined;
   for (;;) {
-    const page = await readData(api.GET('/sync', { params: { query: { ...query, cursor } } }));
+    const page = await readData(
+      api.GET('/sync', { headers, params: { query: { ...query, cursor } } }),
+    );
     changeLists.push(listChanges(page).filter(isNeeded));
     if (page.nextCursor === null) return { revision: page.revision, changes: changeLists.flat() };
     cursor = page.nextCursor;

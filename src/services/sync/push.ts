@@ -71,7 +71,7 @@ export function createPush(
   return async (mutation) => {
     let reply: Reply;
     try {
-      reply = await sendMutation(context.api, mutation, context.services.getTimeMs());
+      reply = await sendMutation(context, mutation);
     } catch (error) {
       const failure = toFailure(error);
       const isStalled = countServerFailure(mutation.id, failure);

@@ -7,6 +7,7 @@ import type {
   SaveOperation,
   WriteBackOperation,
 } from '../store/mutations';
+import type { WorkspaceContext } from './context';
 
 export interface Reply {
   revision: number;
@@ -83,13 +84,17 @@ function sendDeletion(api: Api, operation: DeletionOperation, headers: Headers):
     : api.POST(`${DELETABLE_PATHS[kind]}/restore`, options);
 }
 
-export function sendMutation(api: Api, mutation: Mutation, sentAtMs: number): Promise<Reply> {
+export function sendMutation(
+  { api, services, workshopId }: WorkspaceContext,
+  mutation: Mutation,
+): Promise<Reply> {
   const { operation } = mutation;
   const headers = {
+    'X-Workshop-Id': workshopId,
     'X-Mutation-Id': mutation.id,
     'X-Device-Id': mutation.deviceId,
     'X-Edited-At': mutation.editedAt,
-    'X-Sent-At': new Date(sentAtMs).toISOString(),
+    'X-Sent-At': new Date(services.getTimeMs()).toISOString(),
   };
   switch (operation.type) {
     case 'save':

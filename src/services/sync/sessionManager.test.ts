@@ -1,4 +1,4 @@
-import { buildDoor, buildWorkshop } from '../../../dev/testing/factories';
+import { buildDoor, buildProject, buildWorkshop } from '../../../dev/testing/factories';
 import { startFakeDevice } from '../../../dev/testing/fakeDevice';
 import { MEMBER_LOGIN, OWNER_LOGIN } from '../../../dev/testing/fakeWorkshop';
 
@@ -128,6 +128,16 @@ describe('when the user is removed from the workshop', () => {
     expect(device.runtime.selectors.selectWorkshop(device.state).name).toBe('Other');
     expect([...methods]).toEqual(['GET']);
   });
+});
+
+it('writes nothing to a workshop that the user joined while this phone stayed connected', async () => {
+  await device.reconnect();
+  const user = fakeApi.database.findUser(MEMBER_LOGIN.email);
+  workshop.members = workshop.members.filter(({ userId }) => userId !== user.id);
+  const otherWorkshop = fakeApi.database.addWorkshop(user, buildWorkshop({ id: 'workshop-2' }));
+  await device.save('projects', buildProject({ id: 'project-2' }), null);
+  await device.sync();
+  expect(otherWorkshop.list('projects')).toEqual([]);
 });
 
 it('keeps a stored value through a restart', async () => {

@@ -33,7 +33,7 @@ export function startSyncLoop(
   const pushMutation = createPush(context, cache);
   let activeRun: Promise<void> | null = null;
   let isRequested = false;
-  /** A token names only its user, who may have moved to another workshop during a disconnection. */
+  /** The user's workshop or role may have changed during a disconnection. */
   let isMembershipChecked = false;
   let announcedRevision = 0;
   let failureCount = 0;

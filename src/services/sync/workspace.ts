@@ -49,6 +49,7 @@ export function createWorkspace(options: WorkspaceOptions): Workspace {
   /** Tasks that outlive the workspace keep seeing its last state, and never the next user's. */
   let closingState: RootState | null = null;
   const context: WorkspaceContext = {
+    workshopId: key.workshopId,
     services,
     api,
     selectors,
