@@ -21,6 +21,7 @@ import {
   SegmentedControl,
   useZodForm,
 } from '../ui';
+import { useConfirmSignOut } from './useConfirmSignOut';
 import { useServerSubmit } from './useServerSubmit';
 
 const INITIAL_KERF_MM = 5;
@@ -29,7 +30,10 @@ const joinSchema = z.object({ inviteCode: createTextSchema({ isRequired: true })
 export function WorkshopSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const { account, endReason } = useSession();
-  const { createWorkshop, joinWorkshop, signOut } = useSessionActions();
+  const { createWorkshop, joinWorkshop } = useSessionActions();
+  const confirmAndSignOut = useConfirmSignOut(
+    endReason === 'removed' ? t('auth.setup.unsent') : null,
+  );
   const [isJoining, setIsJoining] = useState(false);
   const createForm = useZodForm(newWorkshopSchema, { name: '', kerfMm: String(INITIAL_KERF_MM) });
   const joinForm = useZodForm(joinSchema, { inviteCode: '' });
@@ -40,12 +44,12 @@ export function WorkshopSetupScreen(): ReactElement {
     <Screen
       title={t('auth.setup.title')}
       subtitle={account?.email}
-      onBack={signOut}
+      onBack={confirmAndSignOut}
       actions={
         <ActionMenu
           title={t('settings.sections.account')}
           actions={[
-            { label: t('account.signOut.action'), icon: LogOut, onPress: signOut },
+            { label: t('account.signOut.action'), icon: LogOut, onPress: confirmAndSignOut },
             {
               label: t('account.deletion.title'),
               icon: Trash,

@@ -7,30 +7,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShareWorkshopData } from '../../hooks/useAccountData';
-import { useSession, useSessionActions } from '../../hooks/useSession';
-import { Banner, ListRow, RowGroup, Section, useConfirm } from '../ui';
+import { useSession } from '../../hooks/useSession';
+import { useConfirmSignOut } from '../auth/useConfirmSignOut';
+import { ListRow, RowGroup, Section } from '../ui';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { useUnsentWarning } from './useUnsentWarning';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { account } = useSession();
-  const { signOut } = useSessionActions();
   const shareWorkshopData = useShareWorkshopData();
-  const unsentWarning = useUnsentWarning();
+  const confirmAndSignOut = useConfirmSignOut(useUnsentWarning());
   const [isChangingPassword, setIsChangingPassword] = useState(false);
-
-  async function confirmAndSignOut(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('account.signOut.title'),
-      message: t('account.signOut.message'),
-      content: unsentWarning && <Banner tone="danger" message={unsentWarning} />,
-      confirmLabel: t('account.signOut.action'),
-      isDestructive: unsentWarning !== null,
-    });
-    if (isConfirmed) await signOut();
-  }
 
   return (
     <Section title={t('settings.sections.account')}>

@@ -28,6 +28,7 @@ export const auth: typeof vietnamese = {
   },
   setup: {
     title: 'Your workshop',
+    unsent: 'Any change not yet sent to your previous workshop will be lost.',
     removed: 'You are no longer a member of your previous workshop.',
     mode: 'Create or join a workshop',
     create: 'Create workshop',

@@ -26,6 +26,7 @@ export const auth = {
   },
   setup: {
     title: 'Xưởng của bạn',
+    unsent: 'Thay đổi chưa gửi cho xưởng trước đây, nếu có, sẽ bị mất.',
     removed: 'Bạn không còn là thành viên của xưởng trước đây.',
     mode: 'Tạo hoặc tham gia xưởng',
     create: 'Tạo xưởng',
