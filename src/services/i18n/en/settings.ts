@@ -18,7 +18,7 @@ export const settings: typeof vietnamese = {
     wastePct: 'Waste',
     wasteHint: 'Added to the weight of profiles priced per kg.',
     vatPct: 'VAT',
-    summary: 'Margin {{marginPct}}% · labour {{labour}}/m² · VAT {{vatPct}}%',
+    summary: 'Margin {{marginPct}}% · labour {{labour}}/m² · VAT\u00a0{{vatPct}}%',
   },
   staleHint: 'Saved doors keep their figures until you recalculate their project.',
   details: {

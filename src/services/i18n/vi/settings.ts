@@ -16,7 +16,7 @@ export const settings = {
     wastePct: 'Hao hụt',
     wasteHint: 'Cộng vào khối lượng của thanh tính giá theo kg.',
     vatPct: 'Thuế VAT',
-    summary: 'Lãi {{marginPct}}% · công {{labour}}/m² · VAT {{vatPct}}%',
+    summary: 'Lãi {{marginPct}}% · công {{labour}}/m² · VAT\u00a0{{vatPct}}%',
   },
   staleHint: 'Cửa đã lưu giữ số cũ cho đến khi bạn bấm Tính lại trong công trình.',
   details: {
