@@ -31,6 +31,7 @@ function createNativeProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     { displayName: 'node', testEnvironment: 'node', roots, testMatch: ['**/*.test.ts'] },
     createNativeProject('ios'),
