@@ -2,6 +2,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import {
@@ -23,6 +24,7 @@ import {
   Row,
   Screen,
   SectionHeader,
+  spacing,
 } from '../ui';
 import { ConflictCard } from './ConflictCard';
 import { describeOperation } from './describeEdits';
@@ -70,7 +72,9 @@ function SyncItemView({ item }: { item: SyncItem }): ReactElement {
   switch (item.type) {
     case 'header':
       return (
-        <SectionHeader title={t(`sync.sections.${item.section}`)} detail={String(item.count)} />
+        <View style={styles.header}>
+          <SectionHeader title={t(`sync.sections.${item.section}`)} detail={String(item.count)} />
+        </View>
       );
     case 'conflict':
       return <ConflictCard conflict={item.conflict} />;
@@ -157,3 +161,8 @@ export function SyncScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The header has its own bottom padding, which the list's gap would add to.
+  header: { marginBottom: -spacing.md },
+});
