@@ -1,6 +1,6 @@
 import type { AccessoryInput, DoorResult, GlassTypeInput, ProfileInput } from '../api/records';
 import type { Catalog } from '../calculation/catalog';
-import { listSelectable } from '../catalog/listing';
+import { listSelectable, sortByName } from '../catalog/listing';
 
 export interface PricedRecords {
   profiles: ProfileInput[];
@@ -52,9 +52,9 @@ export function selectUsedRecords(catalog: Catalog, doors: readonly DoorResult[]
   );
   const isUsed = ({ id }: { id: string }): boolean => usedIds.has(id);
   return {
-    profiles: Object.values(catalog.profiles).filter(isUsed),
-    glassTypes: Object.values(catalog.glassTypes).filter(isUsed),
-    accessories: Object.values(catalog.accessories).filter(isUsed),
+    profiles: sortByName(Object.values(catalog.profiles).filter(isUsed)),
+    glassTypes: sortByName(Object.values(catalog.glassTypes).filter(isUsed)),
+    accessories: sortByName(Object.values(catalog.accessories).filter(isUsed)),
   };
 }
 
