@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses';
 import { createLogin, expect, test } from '../support/fixtures';
 
 test('sign-in and workshop setup', async ({ page, t, capture }) => {
@@ -35,4 +36,28 @@ test('password reset', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: t('auth.reset.sendCode') }).click();
   await page.getByLabel(t('auth.reset.code')).waitFor();
   await capture('reset-confirm');
+});
+
+test('an expired session', async ({ page, t, seeder, signIn, capture }) => {
+  await signIn(seeder.login);
+  await page.route(`${API_URL}/**`, (route) =>
+    route.fulfill({ status: 401, json: { code: 'invalid_token', message: 'Forced.', fields: {} } }),
+  );
+  await page.reload();
+  await page.getByText(t('auth.sessionExpired')).waitFor();
+  await capture('sign-in-expired');
+});
+
+test('a render error', async ({ page, t, seeder, signIn, capture }) => {
+  await signIn(seeder.login);
+  // A project row without its thumbnails makes the list throw.
+  await page.route(`${API_URL}/sync?**`, async (route) => {
+    const json = await (await route.fetch()).json();
+    const projects = json.projects.map((project) => ({ ...project, thumbnails: null }));
+    await route.fulfill({ json: { ...json, projects } });
+  });
+  await seeder.saveProject({ name: 'Nhà phố Lê Lợi', doors: [] });
+  await page.getByText(t('auth.crash.message')).waitFor();
+  await capture('crash');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -121,6 +121,7 @@ function ModelPicker({ projectId, lastModelId, importedSystemId }: ModelPickerPr
         systemId={systemId}
         onSystemChange={setSystemId}
         query={query ?? ''}
+        onClearQuery={() => setQuery('')}
         onSelect={(model) => void selectModel(model)}
         header={<DoorDraftBanner projectId={projectId} />}
       />

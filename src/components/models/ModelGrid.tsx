@@ -28,6 +28,7 @@ interface ModelGridProps<Model> {
   /** Without it, the grid has no system filter. */
   onSystemChange?: (systemId: string | null) => void;
   query?: string;
+  onClearQuery?: () => void;
   onSelect?: (model: Model) => void;
   /** Adds marks under a model's name. */
   renderMarks?: (model: Model) => ReactNode;
@@ -43,6 +44,7 @@ export function ModelGrid<Model extends DoorModelInput>({
   systemId = null,
   onSystemChange,
   query = '',
+  onClearQuery,
   onSelect,
   renderMarks,
   header,
@@ -65,6 +67,11 @@ export function ModelGrid<Model extends DoorModelInput>({
     filterModels(models, systems, { systemId: shownSystemId, type, query }),
   );
   const hasSeveralSystems = systemOptions.length > 1;
+
+  function clearFilters(): void {
+    setChosenType(null);
+    onClearQuery?.();
+  }
 
   function renderCard(model: Model, columnIndex: number): ReactElement {
     const system = systems[model.systemId];
@@ -99,7 +106,7 @@ export function ModelGrid<Model extends DoorModelInput>({
       )}
       hasGaps
       onRefresh={onRefresh}
-      ListEmptyComponent={<NoResultsState />}
+      ListEmptyComponent={<NoResultsState onClear={clearFilters} />}
       ListHeaderComponent={
         <Column style={styles.header}>
           {header}

@@ -79,6 +79,7 @@ export function ModelsScreen(): ReactElement {
         systemId={filterSystemId}
         onSystemChange={isTab ? setFilterSystemId : undefined}
         query={query}
+        onClearQuery={() => setQuery('')}
         onSelect={({ id }) => router.navigate(`/models/${id}`)}
         renderMarks={({ id }) => <ModelPendingMark modelId={id} />}
         onRefresh={syncNow}
