@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { readDeviceStorage } from './support/deviceStorage';
 import { seedFixedFrame } from './support/fixedFrame';
 import { expect, test as baseTest } from './support/fixtures';
 import { clickButton } from './support/steps';
@@ -109,6 +110,8 @@ test('"Save and add another" returns to the width, and Next moves on', async ({
 test('a half-filled form is offered again after the app restarts', async ({ page, openForm }) => {
   const projectRoute = await openForm();
   await fillSize(page, '1234', '2');
+  // Storage is asynchronous, and a navigation would abort the write of the last keystroke.
+  await expect.poll(() => readDeviceStorage(page)).toContain('"heightMm":"2"');
   await page.goto(`${projectRoute}/pick-model`);
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('textbox', { name: 'Width (mm)' })).toHaveValue('1234');

@@ -59,7 +59,9 @@ test('restores a project that was deleted under an offline edit', async ({ conte
 
   await clickButton(ownerPage, 'Review');
   await clickButton(ownerPage, 'Restore and apply');
-  await expect(memberPage.getByRole('button', { name: /Nhà phố Lê Lợi 3 sets/ })).toBeVisible();
+  await expect(
+    memberPage.getByRole('button', { name: /Nhà phố Lê Lợi Draft 3 sets/ }),
+  ).toBeVisible();
 });
 
 test('a colleague’s change does not overwrite a form being typed in', async ({ phones }) => {
