@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../../utils';
+import { mapWithYields } from '../../utils';
 import {
   repriceDoor,
   type CalculatedDoor,
@@ -6,8 +6,6 @@ import {
   type StaleDoor,
 } from '../calculation/door';
 import { priceDoors, type PricedDoors } from '../calculation/pricing';
-
-const DOORS_PER_TASK = 50;
 
 interface RecalculationInput<T extends CalculatedDoor> extends CalculationContext {
   /** Every door of the project. */
@@ -30,13 +28,14 @@ export async function planRecalculation<T extends CalculatedDoor>(
   { doors, staleDoors, keptDoorIds, marginPct, ...context }: RecalculationInput<T>,
   options: { signal?: AbortSignal } = {},
 ): Promise<Recalculation<T>> {
-  const updatedDoorsById = new Map<string, T>();
-  for (const [index, { door, result, hasStaleLengths }] of staleDoors.entries()) {
+  const refreshedDoors = await mapWithYields(staleDoors, ({ door, result, hasStaleLengths }) => {
     const isKept = hasStaleLengths && keptDoorIds.has(door.id);
     const newResult = isKept ? repriceDoor({ door, ...context }) : result;
-    if (newResult) updatedDoorsById.set(door.id, { ...door, ...newResult });
-    if ((index + 1) % DOORS_PER_TASK === 0) await yieldToEventLoop();
-  }
+    return newResult && { ...door, ...newResult };
+  });
+  const updatedDoorsById = new Map<string, T>(
+    refreshedDoors.filter((door) => door !== null).map((door) => [door.id, door]),
+  );
   const newDoors = doors.map((door) => updatedDoorsById.get(door.id) ?? door);
   const pricing = await priceDoors({ doors: newDoors, marginPct }, options);
   const updatedDoors = pricing.lines

@@ -1,4 +1,4 @@
-import { throwIfAborted, yieldToEventLoop } from '../../../utils';
+import { mapWithYields, throwIfAborted } from '../../../utils';
 import type { DoorResult } from '../../api/records';
 import { calculateDoor } from './calculateDoor';
 import { findCatalogChanges, type CatalogChange } from './catalogChanges';
@@ -7,8 +7,6 @@ import { findOptionErrors } from './doorErrors';
 import { repriceDoor } from './repriceDoor';
 import { findSizeChanges, type SizeChange } from './sizeChanges';
 import type { CalculatedDoor, CalculationContext, DoorError } from './types';
-
-const DOORS_PER_TASK = 20;
 
 export interface StaleDoor<T extends CalculatedDoor = CalculatedDoor> {
   door: T;
@@ -48,13 +46,10 @@ export async function findStaleDoors<T extends CalculatedDoor>(
   { doors, ...context }: CalculationContext & { doors: readonly T[] },
   { signal }: { signal?: AbortSignal } = {},
 ): Promise<StaleDoor<T>[]> {
-  const staleDoors: StaleDoor<T>[] = [];
-  for (const door of doors) {
+  const checkedDoors = await mapWithYields(doors, (door) => {
     const staleDoor = checkDoor(door, context);
-    if (!staleDoor) continue;
-    staleDoors.push(staleDoor);
-    if (staleDoors.length % DOORS_PER_TASK === 0) await yieldToEventLoop();
-    throwIfAborted(signal);
-  }
-  return staleDoors;
+    if (staleDoor) throwIfAborted(signal);
+    return staleDoor;
+  });
+  return checkedDoors.filter((staleDoor) => staleDoor !== null);
 }

@@ -1,12 +1,10 @@
-import { yieldToEventLoop } from '../../../utils';
+import { mapWithYields } from '../../../utils';
 import type { CalculatedDoor } from '../door';
 import { discardIfOverLimit, exceedsAmountLimit, multiplyAmount, sumAmounts } from './amounts';
 import { type BarUsages, collectBarDemands, planBarUsages } from './barShares';
 import { removeRepeatedPrices } from './missingPrices';
 import { priceDoor } from './priceDoor';
 import type { PricedDoors, PricedLine } from './types';
-
-const DOORS_PER_TASK = 100;
 
 export function priceLine<TDoor extends CalculatedDoor>(
   door: TDoor,
@@ -48,10 +46,6 @@ export async function priceDoors<TDoor extends CalculatedDoor>(
   { signal }: { signal?: AbortSignal } = {},
 ): Promise<PricedDoors<TDoor>> {
   const barUsages = await planBarUsages(collectBarDemands(doors), signal);
-  const lines: PricedLine<TDoor>[] = [];
-  for (const door of doors) {
-    lines.push(priceLine(door, marginPct, barUsages));
-    if (lines.length % DOORS_PER_TASK === 0) await yieldToEventLoop();
-  }
+  const lines = await mapWithYields(doors, (door) => priceLine(door, marginPct, barUsages));
   return sumLines(lines);
 }
