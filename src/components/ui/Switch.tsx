@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -41,57 +41,66 @@ function ToggleTexts({
   );
 }
 
+interface ToggleControlProps extends Omit<ToggleProps, 'description'> {
+  role: 'switch' | 'checkbox';
+  style: ViewStyle;
+  children: ReactNode;
+}
+
+function ToggleControl({
+  label,
+  value,
+  onChange,
+  ...touchableProps
+}: ToggleControlProps): ReactElement {
+  const { handlePress } = useAsyncPress(() => onChange(!value));
+  return (
+    <Touchable {...touchableProps} aria-label={label} aria-checked={value} onPress={handlePress} />
+  );
+}
+
 /** A bare switch. `label` is read by screen readers only. */
 export function Switch({ label, value, onChange }: Omit<ToggleProps, 'description'>): ReactElement {
   const styles = useStyles();
-  const { handlePress } = useAsyncPress(() => onChange(!value));
   return (
-    <Touchable
+    <ToggleControl
       role="switch"
-      aria-label={label}
-      aria-checked={value}
-      onPress={handlePress}
+      label={label}
+      value={value}
+      onChange={onChange}
       style={styles.target}
     >
       <SwitchTrack isOn={value} />
-    </Touchable>
+    </ToggleControl>
   );
 }
 
 /** A labelled switch that fills a row of a `RowGroup`. */
 export function SwitchRow({ label, description, value, onChange }: ToggleProps): ReactElement {
   const styles = useStyles();
-  const { handlePress } = useAsyncPress(() => onChange(!value));
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      onPress={handlePress}
-      style={styles.row}
-    >
+    <ToggleControl role="switch" label={label} value={value} onChange={onChange} style={styles.row}>
       <ToggleTexts label={label} description={description} />
       <SwitchTrack isOn={value} />
-    </Touchable>
+    </ToggleControl>
   );
 }
 
 export function Checkbox({ label, description, value, onChange }: ToggleProps): ReactElement {
   const styles = useStyles();
-  const { handlePress } = useAsyncPress(() => onChange(!value));
   return (
-    <Touchable
+    <ToggleControl
       role="checkbox"
-      aria-label={label}
-      aria-checked={value}
-      onPress={handlePress}
+      label={label}
+      value={value}
+      onChange={onChange}
       style={styles.row}
     >
       <View style={[styles.box, value && styles.boxChecked]}>
         {value && <Icon icon={Check} size={16} color="onPrimary" />}
       </View>
       <ToggleTexts label={label} description={description} />
-    </Touchable>
+    </ToggleControl>
   );
 }
 
